@@ -1,0 +1,8 @@
+type Token = string | number | bigint;
+
+/** `formatLines([2, [5, 7]])` is `'2\n5 7\n'`. */
+export function formatLines(
+  lines: readonly (Token | readonly Token[])[],
+): string {
+  return lines.map(line => `${[line].flat().join(' ')}\n`).join('');
+}

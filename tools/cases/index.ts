@@ -1,0 +1,4 @@
+export * from './defineCases';
+export * from './findMismatch';
+export * from './formatLines';
+export * from './random';
