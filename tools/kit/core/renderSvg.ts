@@ -172,7 +172,11 @@ export function getViewBox(drawing: Drawing): Box {
 }
 
 export function renderSvg(drawing: Drawing): RenderedSvg {
-  const {x, y, width, height} = getViewBox(drawing);
+  return renderSvgRegion(drawing, getViewBox(drawing));
+}
+
+export function renderSvgRegion(drawing: Drawing, viewBox: Box): RenderedSvg {
+  const {x, y, width, height} = viewBox;
   const attributes = {
     xmlns: 'http://www.w3.org/2000/svg',
     width,

@@ -1,5 +1,6 @@
+import fs from 'node:fs';
 import path from 'node:path';
-import {openSync, type Font} from 'fontkit';
+import {create, type Font} from 'fontkit';
 import {FONTS} from '@shared/theme/fonts';
 import {FONT_DIRECTORY} from '@tools/library/paths';
 import {encodeAdvances, type AdvanceTable} from '../core/advanceEncoding';
@@ -25,16 +26,15 @@ const CANDIDATE_CHARACTERS = [
   listRange('⁰', 'ₜ'),
   'ᵃᵇᶜᵈᵉʰʲᵏˡᵐᵖʳˢᵗˣʸᵀᵢⱼᵣᵤᵥ',
   '–—‘’‚“”„†•…‰′″‹›‖€␣',
-  '←↑→↓↔↕↖↗↘↙↦↩↪↺↻⇄⇐⇒⇔⟵⟶',
-  '∀∂∃∄∅∆∇∈∉∋∏∑−∓∗∘∙√∝∞∠∡∣∤∥∧∨∩∪∫∼≅≈≔≠≡≢≤≥≪≫≺≻⊂⊃⊄⊆⊇⊕⊖⊗⊙⊢⊤⊥⊻⊼⊽⋅⋮⋯⋱',
+  '←↑→↓↔↕↖↗↘↙↦↩↪↺↻⇐⇒⇔⟵⟶',
+  '∀∂∃∄∅∆∇∈∉∋∏∑−∘∙√∞∠∣∧∨∩∪∫∼≅≈≔≠≡≢≤≥≺≻⊂⊃⊄⊆⊇⊕⊖⊗⊙⊢⊤⊥',
   '⌈⌉⌊⌋⟨⟩',
   '■□▲△▶▷▼▽◀◁◆◇○●★☆♥✓✗',
 ].join('');
 
 function readAdvanceTable(fontName: FontName): AdvanceTable {
-  const font = openSync(
-    path.join(FONT_DIRECTORY, `${FONTS[fontName]}.ttf`),
-  ) as Font;
+  const fontFile = path.join(FONT_DIRECTORY, `${FONTS[fontName]}.ttf`);
+  const font = create(fs.readFileSync(fontFile)) as Font;
   const advances = new Map<string, number>();
   for (const character of CANDIDATE_CHARACTERS) {
     const codePoint = character.charCodeAt(0);
