@@ -1,0 +1,4 @@
+import workerpool from 'workerpool';
+import {compileParts} from './compileParts';
+
+workerpool.worker({compileParts});
