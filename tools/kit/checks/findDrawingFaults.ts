@@ -12,7 +12,7 @@ import {
 } from '../core';
 import {findPlacementFaults, formatLabelFault} from './findPlacementFaults';
 import {getInkOutline} from './inkBox';
-import {containsPoint} from './outlines';
+import {containsPoint} from '../core/outlines';
 
 function hasNonFiniteNumber(value: unknown): boolean {
   if (typeof value === 'number') {

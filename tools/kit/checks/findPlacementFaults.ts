@@ -10,9 +10,9 @@ import {
   type Shape,
   type TextShape,
 } from '../core';
-import {MIN_CONTRAST, getContrast} from './contrast';
+import {MIN_CONTRAST, getContrast} from '../core/contrast';
 import {getInkBox, getInkOutline} from './inkBox';
-import {containsPoint, getOutlines, intersectsOutlines} from './outlines';
+import {containsPoint, getOutlines, intersectsOutlines} from '../core/outlines';
 
 interface OutlinedShape {
   shape: Shape;

@@ -8,7 +8,7 @@ import {
   type Point,
   type TextShape,
 } from '../core';
-import {closePolyline} from './outlines';
+import {closePolyline} from '../core/outlines';
 
 /** In em. */
 const X_HEIGHT = 0.55;

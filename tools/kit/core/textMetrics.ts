@@ -10,6 +10,8 @@ export const LINE_HEIGHT = 1.25;
 export const CAP_HEIGHT = 0.73;
 
 const MISSING_GLYPH_ADVANCE = 0.6;
+// Noto Sans Mono draws signs such as ⊕ two cells wide, too large beside letters.
+const DOUBLE_WIDTH_SCALE = 0.7;
 const SCRIPT_SCALE = 0.78;
 const SUBSCRIPT_SHIFT = 0.22;
 const SUPERSCRIPT_SHIFT = -0.36;
@@ -58,14 +60,22 @@ function splitByFont(
   const runs: TextRun[] = [];
   for (const character of text) {
     const font = findFont(character, preferred) ?? preferred;
-    const width =
-      size * (getAdvances(font).get(character) ?? MISSING_GLYPH_ADVANCE);
+    const advance = getAdvances(font).get(character) ?? MISSING_GLYPH_ADVANCE;
+    const isDoubleWidth = font === 'mono' && advance > 1;
+    const glyphSize = isDoubleWidth ? size * DOUBLE_WIDTH_SCALE : size;
+    const width = glyphSize * advance;
     const lastRun = runs[runs.length - 1];
-    if (lastRun?.font === font) {
+    if (lastRun?.font === font && lastRun.size === glyphSize) {
       lastRun.text += character;
       lastRun.width += width;
     } else {
-      runs.push({text: character, font, size, baselineShift, width});
+      runs.push({
+        text: character,
+        font,
+        size: glyphSize,
+        baselineShift: baselineShift - ((size - glyphSize) * CAP_HEIGHT) / 2,
+        width,
+      });
     }
   }
   return runs;

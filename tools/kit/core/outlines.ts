@@ -1,14 +1,6 @@
-import {
-  flattenPath,
-  getBoundingBox,
-  getCorners,
-  hasOverlap,
-  inflateBox,
-  type Box,
-  type ImageShape,
-  type Point,
-  type VectorShape,
-} from '../core';
+import {getBoundingBox, getCorners, hasOverlap, inflateBox} from './geometry';
+import {flattenPath} from './shapeGeometry';
+import type {Box, ImageShape, Point, VectorShape} from './types';
 
 const QUARTER_SAMPLE_COUNT = 6;
 

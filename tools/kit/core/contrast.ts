@@ -1,6 +1,6 @@
 import type {ColorScheme} from '@shared/theme/colors';
 import {FIGURE_PALETTES, type ColorRole} from '@shared/theme/figurePalette';
-import type {Paint, ShapeStyle} from '../core';
+import type {Paint, ShapeStyle} from './types';
 
 export const MIN_CONTRAST = 4.5;
 

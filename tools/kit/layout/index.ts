@@ -1,0 +1,4 @@
+export * from './legend';
+export * from './panel';
+export * from './stack';
+export * from './steps';
