@@ -4,6 +4,7 @@ import {
   getCenter,
   getToneColors,
   isHighlightTone,
+  overlay,
   type Box,
   type Drawing,
   type FontOptions,
