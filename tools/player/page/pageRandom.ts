@@ -1,0 +1,3 @@
+import {createRandom} from '@tools/cases/random';
+
+export const pageRandom = createRandom(Date.now());

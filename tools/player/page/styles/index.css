@@ -1,0 +1,4 @@
+@import './base.css';
+@import './layout.css';
+@import './buttons.css';
+@import './fields.css';
