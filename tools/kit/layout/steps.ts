@@ -9,15 +9,15 @@ import {
   overlay,
   reserveSpace,
   translate,
-  uniteBoxes,
   placeAt,
   type Drawing,
 } from '../core';
 import {arrangeInGrid, stackHorizontally, stackVertically} from './stack';
 
 const BADGE_RADIUS = 10;
-const COLUMN_GAP = 12;
+const COLUMN_GAP = 18;
 const HEADER_GAP = 8;
+const MAX_ALIGNMENT_SPACE = 40;
 const ARROW_LENGTH = 26;
 
 export interface FigureStep {
@@ -54,7 +54,6 @@ function drawHeader(
 ): Drawing {
   const indent = stepNumber === undefined ? 0 : 2 * BADGE_RADIUS + 6;
   return overlay(
-    reserveSpace({...ORIGIN, width, height: 0}),
     stepNumber !== undefined && drawBadge(stepNumber),
     drawText(
       label,
@@ -64,31 +63,42 @@ function drawHeader(
   );
 }
 
-/** Draws states under numbered headers. States keep a common x axis where it fits. */
+/** Returns the y from which a row's states share their coordinates, if that wastes little height. */
+function findCommonTop(drawings: readonly Drawing[]): number | undefined {
+  const {y, height} = overlay(drawings).bounds;
+  const maxHeight = Math.max(...drawings.map(({bounds}) => bounds.height));
+  return height <= maxHeight + MAX_ALIGNMENT_SPACE ? y : undefined;
+}
+
+/** Draws states under numbered headers. States stay aligned where they fit. */
 export function drawSteps(
   steps: readonly FigureStep[],
   options: StepsOptions = {},
 ): Drawing {
   const {columns = 1, numbered = true, firstNumber = 1, gap = 16} = options;
-  const width = (MAX_WIDTH + COLUMN_GAP) / columns - COLUMN_GAP;
-  const commonBounds = uniteBoxes(steps.map(({drawing}) => drawing.bounds));
+  const columnWidth = (MAX_WIDTH + COLUMN_GAP) / columns - COLUMN_GAP;
+  const drawings = steps.map(({drawing}) => drawing);
+  const commonBounds = overlay(drawings).bounds;
   const headers = steps.map(({label = ''}, index) =>
-    drawHeader(label, numbered ? firstNumber + index : undefined, width),
+    drawHeader(label, numbered ? firstNumber + index : undefined, columnWidth),
   );
-  const cells = steps.map(({drawing}, index) => {
+  const width = Math.min(
+    columnWidth,
+    Math.max(commonBounds.width, overlay(headers).bounds.width),
+  );
+  const cells = drawings.map((drawing, index) => {
     const rowStart = index - (index % columns);
-    const headerHeight = overlay(headers.slice(rowStart, rowStart + columns))
-      .bounds.height;
+    const rowEnd = rowStart + columns;
+    const headerHeight = overlay(headers.slice(rowStart, rowEnd)).bounds.height;
+    const top =
+      findCommonTop(drawings.slice(rowStart, rowEnd)) ?? drawing.bounds.y;
     const center = getCenter(
       commonBounds.width <= width ? commonBounds : drawing.bounds,
     );
     return overlay(
+      reserveSpace({...ORIGIN, width, height: 0}),
       headers[index],
-      translate(
-        drawing,
-        width / 2 - center.x,
-        headerHeight + HEADER_GAP - drawing.bounds.y,
-      ),
+      translate(drawing, width / 2 - center.x, headerHeight + HEADER_GAP - top),
     );
   });
   return arrangeInGrid(cells, {columns, gap: COLUMN_GAP, rowGap: gap});

@@ -15,7 +15,7 @@ const PHONE_WIDTH = 360;
 const TITLE_HEIGHT = 20;
 const FIGURE_MARGIN = 12;
 // Image viewers shrink a taller sheet until its labels are unreadable.
-const MAX_SHEET_HEIGHT = 1300;
+const MAX_SHEET_HEIGHT = 1000;
 const SCALE = 1.5;
 const SCHEMES: ColorScheme[] = ['light', 'dark'];
 

@@ -26,13 +26,20 @@ function getLength({from, to}: IndexArc): number {
   return Math.abs(to - from);
 }
 
-// The ends lean toward each other, so that consecutive arcs do not meet.
+// Ends move inward, so that consecutive arcs do not meet, or outward around inner arcs.
+function getInsetRatio({from, to}: IndexArc, isOuter: boolean): number {
+  if (from === to) {
+    return 0.25;
+  }
+  return isOuter ? -0.2 : 0.12;
+}
+
 function getEndPoints(
   {from, to}: IndexArc,
   {slots, side}: Track,
+  insetRatio: number,
 ): [Point, Point] {
-  const inset =
-    ((from < to ? 1 : -1) * slots[from].width) / (from === to ? 4 : 9);
+  const inset = (from < to ? 1 : -1) * slots[from].width * insetRatio;
   const gap = getOutwardSign(side) * END_GAP;
   return [
     offsetPoint(getAnchorPoint(slots[from], side), inset, gap),
@@ -49,7 +56,8 @@ function drawArc(
   const outward = getOutwardSign(side);
   const [first, last] = getIndexBounds(arc);
   const slots = track.slots.slice(first, last + 1);
-  const [start, end] = getEndPoints(arc, track);
+  const isOuter = innerBoxes.length > 0;
+  const [start, end] = getEndPoints(arc, track, getInsetRatio(arc, isOuter));
   const options = {
     tone: arc.tone ?? 'primary',
     dashed: arc.dashed,
@@ -73,7 +81,7 @@ function drawArc(
     Math.abs(obstacleY - start.y) + NESTING_GAP,
   );
   const y = start.y + outward * height * CONTROL_HEIGHT_RATIO;
-  const lean = (end.x - start.x) / 6;
+  const lean = isOuter ? 0 : (end.x - start.x) / 6;
   return drawBezierArrow(
     [start, {x: start.x + lean, y}, {x: end.x - lean, y}, end],
     options,

@@ -8,6 +8,7 @@ import {
 import type {ArrayLayoutOptions, ArrayRow} from './arrayOptions';
 import {formatCellValue} from './cells';
 import {getIndexLabels, measureRowLabels} from './labels';
+import {getPointerMargins} from './pointers';
 import {clampToSpan, widenSpan, type Span} from './spans';
 
 export const GROUP_GAP = 8;
@@ -38,7 +39,7 @@ function getBalancedColumnCount(totalCount: number, maxCount: number): number {
   return Math.ceil(totalCount / Math.ceil(totalCount / Math.max(1, maxCount)));
 }
 
-/** Ignores tones and marks, so that cells keep their size between an example's steps. */
+/** Measures every value as if highlighted, so that cells keep their size between an example's steps. */
 export function getArrayMetrics(
   rows: readonly ArrayRow[],
   options: ArrayLayoutOptions,
@@ -53,11 +54,18 @@ export function getArrayMetrics(
     1,
     ...rows.map(({values, offset = 0}) => offset + values.length),
   );
-  const labelWidth = measureRowLabels(rows.map(({label}) => label));
+  const pointerMargins = rows.map(row =>
+    getPointerMargins(row, row.values.length),
+  );
+  const leftMargin = Math.max(
+    measureRowLabels(rows.map(({label}) => label)),
+    ...pointerMargins.map(({left}) => left),
+  );
+  const rightMargin = Math.max(0, ...pointerMargins.map(({right}) => right));
   const gapsWidth =
     GROUP_GAP *
     Math.max(0, ...rows.map(({gapsBefore = []}) => gapsBefore.length));
-  const availableWidth = maxWidth - labelWidth - gapsWidth;
+  const availableWidth = maxWidth - leftMargin - rightMargin - gapsWidth;
 
   const minWidth =
     options.cellWidth ??
@@ -112,7 +120,10 @@ export function getArrayMetrics(
       }),
     },
     limits: widenSpan(
-      {start: -labelWidth, end: columnCount * pitch - gap + gapsWidth},
+      {
+        start: -leftMargin,
+        end: columnCount * pitch - gap + gapsWidth + rightMargin,
+      },
       maxWidth,
     ),
   };

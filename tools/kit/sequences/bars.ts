@@ -36,6 +36,7 @@ import {
   type MarkOptions,
   type OptionalList,
 } from './marks';
+import {getPointerMargins} from './pointers';
 import {widenSpan} from './spans';
 
 const PREFERRED_PITCH = 38;
@@ -125,10 +126,10 @@ export function drawBars(
   // An index that is wider than its bar overhangs the ends of the chart.
   const overhang =
     indexPitch * barCount > maxWidth - guideWidth ? indexPitch : 0;
-  const pitch = Math.min(
-    preferredPitch,
-    (maxWidth - guideWidth - overhang) / barCount,
-  );
+  const margins = getPointerMargins(options, values.length);
+  const availableWidth =
+    maxWidth - guideWidth - overhang - margins.left - margins.right;
+  const pitch = Math.min(preferredPitch, availableWidth / barCount);
   const width = pitch * barCount;
   const size = fitTextSize(texts, pitch - 6, {font: 'semibold'});
   const hasPlates = guides.length > 0;
@@ -162,7 +163,10 @@ export function drawBars(
   });
 
   const slots = bars.map(({box, content}) => getSlot(box, content));
-  const limits = widenSpan({start: 0, end: width + guideWidth}, maxWidth);
+  const limits = widenSpan(
+    {start: -margins.left, end: width + guideWidth + margins.right},
+    maxWidth,
+  );
   const drawing = overlay(
     reserveSpace({x: 0, y: top, width, height: bottom - top}),
     drawLine({x: 0, y: 0}, {x: width, y: 0}, {tone: 'muted'}),

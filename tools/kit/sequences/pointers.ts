@@ -6,13 +6,32 @@ import {
   reserveSpace,
   type Drawing,
 } from '../core';
-import {getOutwardSign, type IndexPointer, type Track} from './marks';
+import {
+  getOutwardSign,
+  removeAbsent,
+  type IndexPointer,
+  type MarkOptions,
+  type Track,
+} from './marks';
 import {clampToSpan, spreadLabels} from './spans';
 
 const TIP_GAP = 2;
 const ARROW_LENGTH = 13;
 const ARROW_HALF_WIDTH = 4;
 const LABEL_HEIGHT = 15;
+const OUTSIDE_MARGIN = 10;
+
+/** Returns the room that pointers to index −1 and to `cellCount` need beside the cells. */
+export function getPointerMargins(
+  {pointers}: MarkOptions,
+  cellCount: number,
+): {left: number; right: number} {
+  const getMargin = (outsideIndex: number): number =>
+    removeAbsent(pointers).some(({index}) => index === outsideIndex)
+      ? OUTSIDE_MARGIN
+      : 0;
+  return {left: getMargin(-1), right: getMargin(cellCount)};
+}
 
 function getTipX({slots, limits}: Track, index: number): number {
   const nearestIndex = clampToSpan(index, {start: 0, end: slots.length - 1});
