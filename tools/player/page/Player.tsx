@@ -1,6 +1,6 @@
 /** @jsxImportSource preact */
 import type {JSX} from 'preact';
-import {useLayoutEffect, useMemo, useRef, useState} from 'preact/hooks';
+import {useMemo, useRef, useState} from 'preact/hooks';
 import {
   getCurrentLines,
   getPseudocode,

@@ -34,7 +34,7 @@ export function TextBox({
         rows={1}
         value={text}
         inputMode={codec.inputMode}
-        enterKeyHint={codec.isMultiline ? 'enter' : 'go'}
+        enterkeyhint={codec.isMultiline ? 'enter' : 'go'}
         autoComplete="off"
         autoCapitalize="off"
         spellcheck={false}
