@@ -5,3 +5,4 @@ export * from './sequences';
 export * from './plane';
 export * from './plot';
 export * from './raster';
+export * from './structures';
