@@ -2,8 +2,14 @@ const QUOTE_LENGTH = 120;
 const LOG_LINE_COUNT = 8;
 const LOG_LINE_LENGTH = 220;
 
+/** A sanitizer's stack frame outside the program's own file. */
+const LIBRARY_FRAME_PATTERN = /^\s*#\d+ 0x(?!.* main\.c)/;
+
+/** Cuts the middle, since a long message often ends with its point. */
 function truncateText(text: string, length: number): string {
-  return text.length > length ? `${text.slice(0, length)}…` : text;
+  return text.length > length
+    ? `${text.slice(0, length / 2)}…${text.slice(-length / 2)}`
+    : text;
 }
 
 export function quoteText(text: string): string {
@@ -19,7 +25,7 @@ export function appendLog(
   const lines = log
     .replaceAll(`${directory}/`, '')
     .split('\n')
-    .filter(line => /\w/.test(line));
+    .filter(line => /\w/.test(line) && !LIBRARY_FRAME_PATTERN.test(line));
   // In a C++ template error or a traceback, the cause comes after its context.
   const causes = lines
     .slice(LOG_LINE_COUNT)

@@ -35,9 +35,9 @@ function createNodeCommand(script: string, args: string[]): Command {
 }
 
 const PRETTIER = getPackageFile('.bin/prettier');
+const PRETTIER_CONFIG = path.join(PROJECT_ROOT, '.prettierrc.js');
 const PRETTIER_FLAGS = [
-  '--no-config',
-  '--single-quote',
+  `--config=${PRETTIER_CONFIG}`,
   '--write',
   '--log-level=warn',
 ];
@@ -53,7 +53,7 @@ function findJavaScriptTools(): StyleTools {
         '--format=unix',
       ]),
     ],
-    dependencies: [PRETTIER, eslint],
+    dependencies: [PRETTIER, PRETTIER_CONFIG, eslint],
   };
 }
 
@@ -67,12 +67,12 @@ function findPhpTools(): StyleTools {
         '--php-version=8.2',
       ]),
     ],
-    dependencies: [PRETTIER, plugin],
+    dependencies: [PRETTIER, PRETTIER_CONFIG, plugin],
   };
 }
 
 function findPythonTools(): StyleTools {
-  const flags = [`--config=${getConfigFile('ruff.toml')}`, '--no-cache', '-q'];
+  const flags = [`--config=${getConfigFile('ruff.toml')}`, '--no-cache'];
   return createSystemTool(
     'ruff',
     ['format', ...flags],

@@ -11,6 +11,8 @@ const COMMON_FLAGS = [
   ...['-fsanitize=address,undefined', '-fno-sanitize-recover=all'],
   // An uninitialized variable then gives a wrong answer instead of a lucky 0.
   '-ftrivial-auto-var-init=pattern',
+  // GCC 12's ASan crashes at random on a PIE where the kernel's ASLR is wide.
+  '-no-pie',
   ...['-O0', '-g1', '-pipe', '-fdiagnostics-plain-output'],
 ];
 const C_FLAGS = ['-std=gnu17', ...COMMON_FLAGS];

@@ -7,6 +7,14 @@ AllCops:
 Lint:
   AutoCorrect: false
 
+# Numerical methods test for an exact zero on purpose.
+Lint/FloatComparison:
+  Enabled: false
+
+# `size`, `count` and `min` are the usual names of a tree node's fields.
+Lint/StructNewOverride:
+  Enabled: false
+
 Layout/EndOfLine:
   EnforcedStyle: lf
 
