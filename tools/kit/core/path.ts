@@ -11,8 +11,12 @@ function pairCoordinates(coordinates: readonly number[]): Point[] {
 }
 
 function parsePath(pathData: string): PathSegment[] {
+  const parsed = svgpath(pathData);
+  if (parsed.err) {
+    throw new Error(`pathData is not a valid SVG path: "${pathData}".`);
+  }
   const segments: PathSegment[] = [];
-  svgpath(pathData)
+  parsed
     .abs()
     .unshort()
     .unarc()
@@ -34,9 +38,6 @@ function parsePath(pathData: string): PathSegment[] {
         });
       }
     });
-  if (segments.length === 0 && pathData.trim() !== '') {
-    throw new Error(`pathData is not a valid SVG path: "${pathData}".`);
-  }
   return segments;
 }
 

@@ -152,12 +152,13 @@ export function drawBars(
       height: barHeight,
     };
     const column = uniteBoxes([box, {...box, y: bottom, height: 0}]);
+    const indexLabel = drawIndexLabel(indexLabels[index], column, 'bottom');
     const content = overlay(
       reserveSpace(column),
       drawRect(box, {radius: Math.min(4, barWidth / 4), ...style}),
       showValues && drawValue(value, box, style, size, hasPlates),
-      index % indexStep === 0 &&
-        drawIndexLabel(indexLabels[index], column, 'bottom'),
+      // A skipped index keeps its space, so that marks clear its neighbors.
+      index % indexStep === 0 ? indexLabel : reserveSpace(indexLabel.bounds),
     );
     return {box, content};
   });
