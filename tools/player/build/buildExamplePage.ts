@@ -26,7 +26,9 @@ export interface ExamplePage {
   title: string;
 }
 
-export async function buildExamplePage(article: ArticleDirectory): Promise<ExamplePage> {
+export async function buildExamplePage(
+  article: ArticleDirectory,
+): Promise<ExamplePage> {
   const {script, styles} = await bundlePage(getExampleFile(article));
   const {title} = loadExample(article);
   const html = [

@@ -7,11 +7,17 @@ import {ADVANCE_TABLES} from '@tools/kit/core/advanceTables';
 import {CACHE_DIRECTORY, FONT_DIRECTORY} from '@tools/library/paths';
 
 const FAMILIES = [FONTS.regular, FONTS.semibold, FONTS.mono];
-const ASCII = String.fromCharCode(...Array.from({length: 95}, (_, index) => 32 + index));
+const ASCII = String.fromCharCode(
+  ...Array.from({length: 95}, (_, index) => 32 + index),
+);
 // What readers type, and the usual symbols, so that most pages share one subset.
 const BASE_CHARACTERS = `${ASCII}ĄąĆćĘęŁłŃńÓóŚśŹźŻż\u00a0–—„”…−×·≤≥≠≈∞←→²`;
 // The kit measures text without kerning or ligatures.
-const SUBSET_OPTIONS = {targetFormat: 'woff2' as const, keepFeatures: [], noHinting: true};
+const SUBSET_OPTIONS = {
+  targetFormat: 'woff2' as const,
+  keepFeatures: [],
+  noHinting: true,
+};
 
 function countCharacters(text: string): Map<string, number> {
   const counts = new Map<string, number>();
@@ -32,12 +38,18 @@ export function listUsedCharacters(script: string): string {
 
 async function readSubset(family: string, characters: string): Promise<Buffer> {
   const font = fs.readFileSync(path.join(FONT_DIRECTORY, `${family}.ttf`));
-  const hash = createHash('sha256').update(font).update(JSON.stringify([characters, SUBSET_OPTIONS])).digest('hex');
+  const hash = createHash('sha256')
+    .update(font)
+    .update(JSON.stringify([characters, SUBSET_OPTIONS]))
+    .digest('hex');
   const cacheFile = path.join(CACHE_DIRECTORY, 'font-subsets', `${hash}.woff2`);
   if (!fs.existsSync(cacheFile)) {
     const temporaryFile = `${cacheFile}.${randomUUID()}`;
     fs.mkdirSync(path.dirname(cacheFile), {recursive: true});
-    fs.writeFileSync(temporaryFile, await subsetFont(font, characters, SUBSET_OPTIONS));
+    fs.writeFileSync(
+      temporaryFile,
+      await subsetFont(font, characters, SUBSET_OPTIONS),
+    );
     fs.renameSync(temporaryFile, cacheFile);
   }
   return fs.readFileSync(cacheFile);

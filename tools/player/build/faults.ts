@@ -12,10 +12,16 @@ export interface Fault {
 }
 
 /** Locates `error` at the innermost stack frame in the article's own files. */
-export function describeException(error: unknown, article: ArticleDirectory): Fault {
+export function describeException(
+  error: unknown,
+  article: ArticleDirectory,
+): Fault {
   const stack = (error as Partial<Error> | undefined)?.stack ?? '';
   const frame = stack.split(article.path)[1]?.match(/^([^:\n]+):(\d+)/);
-  return {message: String(error), ...(frame && {file: article.path + frame[1], line: Number(frame[2])})};
+  return {
+    message: String(error),
+    ...(frame && {file: article.path + frame[1], line: Number(frame[2])}),
+  };
 }
 
 /** Interrupts a loop that never yields, which the step limit cannot. */

@@ -9,7 +9,9 @@ export function getExampleFile(article: ArticleDirectory): string {
 export function loadExample(article: ArticleDirectory): Example {
   const example: Example | undefined = require(getExampleFile(article)).default;
   if (example?.kind !== 'stepped' && example?.kind !== 'explorer') {
-    throw new Error('The default export must be the result of defineExample or defineExplorer.');
+    throw new Error(
+      'The default export must be the result of defineExample or defineExplorer.',
+    );
   }
   return example;
 }

@@ -2,14 +2,19 @@ import {COLORS, type ColorScheme} from '@shared/theme/colors';
 import {FIGURE_PALETTES} from '@shared/theme/figurePalette';
 import {FONTS} from '@shared/theme/fonts';
 
-function formatVariables(prefix: string, values: Record<string, string>): string {
+function formatVariables(
+  prefix: string,
+  values: Record<string, string>,
+): string {
   return Object.entries(values)
     .map(([name, value]) => `--${prefix}${name}:${value};`)
     .join('');
 }
 
 function formatScheme(scheme: ColorScheme): string {
-  const variables = formatVariables('app-', COLORS[scheme]) + formatVariables('', FIGURE_PALETTES[scheme]);
+  const variables =
+    formatVariables('app-', COLORS[scheme]) +
+    formatVariables('', FIGURE_PALETTES[scheme]);
   return `[data-theme=${scheme}]{color-scheme:${scheme};${variables}}`;
 }
 

@@ -33,13 +33,11 @@ function generatePlanarPairs(
 ): VertexPair[] {
   const candidates = positions
     .flatMap((end, to) =>
-      positions
-        .slice(0, to)
-        .map((start, from) => ({
-          from,
-          to,
-          cost: getDistance(start, end) * random.real(1, 1.3),
-        })),
+      positions.slice(0, to).map((start, from) => ({
+        from,
+        to,
+        cost: getDistance(start, end) * random.real(1, 1.3),
+      })),
     )
     .filter(pair => !isEdgeObstructed(pair, positions))
     .sort((first, second) => first.cost - second.cost);

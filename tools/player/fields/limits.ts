@@ -20,11 +20,17 @@ export function formatExact(value: number | bigint): string {
     : formatDecimal(value, MAX_FRACTION_DIGITS);
 }
 
+function formatGrouped(value: number | bigint): string {
+  return formatExact(value).replace(/^−?\d{5,}/, digits =>
+    digits.replace(/\B(?=(\d{3})+$)/g, '\u00a0'),
+  );
+}
+
 export function describeRange(
   min: number | bigint,
   max: number | bigint,
 ): string {
-  return `od ${formatExact(min)} do ${formatExact(max)}`;
+  return `od ${formatGrouped(min)} do ${formatGrouped(max)}`;
 }
 
 export function validateRange<Value extends number | bigint>(

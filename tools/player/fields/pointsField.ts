@@ -13,6 +13,8 @@ import {snapPoint} from './pointsEditing';
 import type {BaseField, FieldOptions, TextCodec} from './types';
 
 const CANDIDATE_COUNT = 4;
+// Polish textbooks write a point as (1,5; 2).
+const COORDINATE_SEPARATOR_PATTERN = /(\([^();]*);/g;
 
 export interface PointLimits {
   x: readonly [min: number, max: number];
@@ -77,12 +79,13 @@ export function definePointsField(options: PointsOptions): PointsField {
     boundaryValues: [options.default.slice(0, minCount)],
     inputMode: 'text',
     parse: text =>
-      splitTuples(text, real).map((row, index) =>
-        addErrorContext({prefix: `Punkt ${index + 1}`}, () => {
-          const coordinates = parseTuple(row, real);
-          validateCount(coordinates.length, 2, 2, 'współrzędnych');
-          return {x: coordinates[0], y: coordinates[1]};
-        }),
+      splitTuples(text.replace(COORDINATE_SEPARATOR_PATTERN, '$1 '), real).map(
+        (row, index) =>
+          addErrorContext({prefix: `Punkt ${index + 1}`}, () => {
+            const coordinates = parseTuple(row, real);
+            validateCount(coordinates.length, 2, 2, 'współrzędnych');
+            return {x: coordinates[0], y: coordinates[1]};
+          }),
       ),
     format: points =>
       points

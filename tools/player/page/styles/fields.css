@@ -104,6 +104,8 @@ label,
   width: 100%;
   min-width: 0;
   height: 48px;
+  border-radius: 24px;
+  outline-offset: -2px;
   background: none;
   appearance: none;
   cursor: pointer;
