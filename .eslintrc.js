@@ -43,6 +43,7 @@ module.exports = {
   extends: '@react-native',
   ignorePatterns: [
     'build',
+    'content/**/code',
     'android',
     'ios',
     'test-results',

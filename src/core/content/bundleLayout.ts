@@ -8,3 +8,11 @@ export interface ContentManifest {
   version: string;
   databaseBytes: number;
 }
+
+/** Holds a JSON array of LicenseNotice. */
+export const LICENSES_FILE = 'licenses.json';
+
+export interface LicenseNotice {
+  name: string;
+  text: string;
+}

@@ -80,6 +80,16 @@ CREATE TABLE example (
   title TEXT NOT NULL
 );
 
+-- stages holds JSON.
+CREATE TABLE reading_path (
+  id TEXT PRIMARY KEY,
+  title TEXT NOT NULL,
+  summary TEXT NOT NULL,
+  icon TEXT NOT NULL,
+  sort_order INTEGER NOT NULL,
+  stages TEXT NOT NULL
+);
+
 CREATE TABLE content_meta (
   version TEXT NOT NULL,
   article_count INTEGER NOT NULL,

@@ -42,3 +42,17 @@ export function parseImplementationId(id: string): {
   const [articleId, language] = id.split('/');
   return {articleId, language: language as LanguageId};
 }
+
+export function sortByLanguage<Item extends {language: LanguageId}>(
+  items: Item[],
+): Item[] {
+  return LANGUAGE_IDS.flatMap(id => items.filter(item => item.language === id));
+}
+
+/** The item in `language` if there is one, otherwise the first. */
+export function selectByLanguage<Item extends {language: LanguageId}>(
+  items: Item[],
+  language: LanguageId | null,
+): Item | undefined {
+  return items.find(item => item.language === language) ?? items[0];
+}

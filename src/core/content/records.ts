@@ -117,3 +117,17 @@ export interface ContentMeta {
   implementationCount: number;
   totalLines: number;
 }
+
+export interface ReadingStage {
+  title: string;
+  description: string;
+  articleIds: string[];
+}
+
+export interface ReadingPath {
+  id: string;
+  title: string;
+  summary: string;
+  icon: string;
+  stages: ReadingStage[];
+}

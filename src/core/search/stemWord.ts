@@ -1,0 +1,45 @@
+// A light stemmer for folded Polish. A stem is only an index key: it need not
+// be a word, as long as the forms of one word agree on it.
+
+const INFLECTION =
+  /^(.{3,}?)(?:ami|ach|ego|emu|ych|ich|owi|ow|om|em|ej|ym|im|[aeiouy])$/;
+const DERIVATION = /^(.{4,}?)(?:[iy]wa[cn]|a[cn]|en|[iy]c|uj)$/;
+const OWANIE = /^(.{3,})owa[cn]$/;
+
+/** Undoes the consonant changes of the locative: kolejce, drodze. */
+const LOCATIVE_RULES: [RegExp, string][] = [
+  [/([jlwz])ce$/, '$1ka'],
+  [/dze$/, 'ga'],
+];
+
+/** Merges alternating stem endings: szyfrze, metodzie, kopiec, liście. */
+const ALTERNATION_RULES: [RegExp, string][] = [
+  [/(..[rd])z$/, '$1'],
+  [/(..[^aeiouy])i?e([^aeiouy])$/, '$1$2'],
+  [/(...)c$/, '$1t'],
+];
+
+function applyRules(word: string, rules: [RegExp, string][]): string {
+  return rules.reduce(
+    (result, [pattern, replacement]) => result.replace(pattern, replacement),
+    word,
+  );
+}
+
+// Repeats, because a base form may itself look inflected: problemu, problem.
+function stripSuffixes(word: string): string {
+  const match =
+    INFLECTION.exec(word) ?? OWANIE.exec(word) ?? DERIVATION.exec(word);
+  return match ? stripSuffixes(match[1]) : word;
+}
+
+/** The stem always keeps the first two characters of `foldedWord`. */
+export function stemWord(foldedWord: string): string {
+  if (foldedWord.length <= 3 || /\d/.test(foldedWord)) {
+    return foldedWord;
+  }
+  return applyRules(
+    stripSuffixes(applyRules(foldedWord, LOCATIVE_RULES)),
+    ALTERNATION_RULES,
+  );
+}
