@@ -12,7 +12,7 @@ import {drawStep} from '../model/stage';
 import {recordTrace, sampleIndices, type Trace} from '../model/trace';
 import {describeException, type Fault} from './faults';
 
-const DRAWN_STEP_COUNT = 120;
+const DRAWN_STEP_COUNT = 40;
 const INSPECTED_STEP_COUNT = 6;
 const TAPPED_TARGET_COUNT = 3;
 const MAX_MESSAGE_LENGTH = 220;

@@ -8,7 +8,7 @@ export function ErrorMessage({error}: {error: {message: string}}): JSX.Element {
   const element = useRef<HTMLParagraphElement>(null);
   useLayoutEffect(() => {
     element.current?.scrollIntoView({block: 'nearest'});
-  }, [error]);
+  }, [error.message]);
   return (
     <p ref={element} id={ERROR_MESSAGE_ID} className="error" role="alert">
       {error.message}

@@ -133,14 +133,14 @@
 }
 .pseudocode li {
   display: flex;
-  padding: 2px 8px 2px 0;
+  padding: 2px 2px 2px 0;
   counter-increment: line;
 }
 .pseudocode li::before {
   content: counter(line);
   flex: none;
-  width: 34px;
-  padding-right: 10px;
+  width: 29px;
+  padding-right: 8px;
   color: var(--app-textSecondary);
   text-align: right;
 }
