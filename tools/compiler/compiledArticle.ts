@@ -6,9 +6,15 @@ import type {
   Implementation,
 } from '@core/content/records';
 
-/** An outline in relative path commands, and the point that it starts from. */
-export interface Placement {
+export interface Glyph {
+  /** Relative path commands, starting from the glyph's origin. */
   outline: string;
+  bounds: {left: number; top: number; right: number; bottom: number};
+}
+
+export interface Placement {
+  /** Shared between placements, so that a cache entry serializes it once. */
+  glyph: Glyph;
   x: number;
   y: number;
 }

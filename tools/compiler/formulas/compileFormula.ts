@@ -30,29 +30,35 @@ function createFormula(
   reading: string,
   isDisplay: boolean,
 ): CompiledFormula {
-  const glyphs = atoms.flatMap(atom => atom.glyphs);
-  if (glyphs.length === 0) {
+  const placements = atoms.flatMap(atom => atom.placements);
+  if (placements.length === 0) {
     throw new Error('The formula is empty');
   }
   // A native view clips to its box, so the box covers overhanging italics too.
   const left = Math.min(
     atoms[0].left,
-    ...glyphs.map(({x, bounds}) => x + bounds.left),
+    ...placements.map(({x, glyph}) => x + glyph.bounds.left),
   );
   const right = Math.max(
     atoms[atoms.length - 1].right,
-    ...glyphs.map(({x, bounds}) => x + bounds.right),
+    ...placements.map(({x, glyph}) => x + glyph.bounds.right),
   );
-  const top = Math.min(0, ...glyphs.map(({y, bounds}) => y + bounds.top));
-  const depth = Math.max(0, ...glyphs.map(({y, bounds}) => y + bounds.bottom));
+  const top = Math.min(
+    0,
+    ...placements.map(({y, glyph}) => y + glyph.bounds.top),
+  );
+  const depth = Math.max(
+    0,
+    ...placements.map(({y, glyph}) => y + glyph.bounds.bottom),
+  );
   const formula = {
     isDisplay,
     text: normalizeReading(reading),
     width: right - left,
     height: depth - top,
     depth,
-    placements: glyphs.map(({outline, x, y}) => ({
-      outline,
+    placements: placements.map(({glyph, x, y}) => ({
+      glyph,
       x: x - left,
       y: y - top,
     })),
@@ -93,13 +99,9 @@ function getBreakPenalties(nodes: MmlNode[]): number[] {
 function typesetInlineAtoms(tex: string): InlineAtom[] {
   const {svg, mathml} = typesetTex(tex, false);
   const nodes = mathml.childNodes[0].childNodes;
-  const atoms = flattenSvg(svg);
-  if (atoms.length !== nodes.length) {
-    throw new Error('A line break needs a display formula ($$…$$)');
-  }
   const texts = readRow(nodes);
   const penalties = getBreakPenalties(nodes);
-  return atoms.map((atom, index) => ({
+  return flattenSvg(svg).map((atom, index) => ({
     ...atom,
     text: texts[index],
     breakPenalty: penalties[index],
@@ -119,7 +121,10 @@ function getPunctuationAtom(punctuation: string, left: number): InlineAtom {
     ...atom,
     left,
     right: left + atom.right,
-    glyphs: atom.glyphs.map(glyph => ({...glyph, x: left + glyph.x})),
+    placements: atom.placements.map(placement => ({
+      ...placement,
+      x: left + placement.x,
+    })),
   };
 }
 

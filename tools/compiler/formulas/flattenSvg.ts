@@ -1,31 +1,16 @@
 import type {LiteElement} from '@mathjax/src/js/adaptors/lite/Element.js';
 import svgpath from 'svgpath';
-import type {Placement} from '../compiledArticle';
+import type {Glyph, Placement} from '../compiledArticle';
 import {outlineLine, outlineRect} from './ruleOutlines';
 import {adaptor, getChildElements} from './typesetTex';
-
-interface Box {
-  left: number;
-  top: number;
-  right: number;
-  bottom: number;
-}
-
-interface Glyph {
-  outline: string;
-  /** Relative to the glyph's origin. */
-  bounds: Box;
-}
-
-/** y points down, and is 0 on the baseline. */
-export type PlacedGlyph = Glyph & Placement;
 
 /** One top-level node of a formula, such as a letter or a whole fraction. */
 export interface Atom {
   left: number;
   /** Includes the space before the next atom. */
   right: number;
-  glyphs: PlacedGlyph[];
+  /** y points down, and is 0 on the baseline. */
+  placements: Placement[];
 }
 
 interface Transform {
@@ -104,24 +89,21 @@ function createGlyph(pathData: string, scaleX: number, scaleY: number): Glyph {
 function placePath(
   pathData: string,
   {x, y, scaleX, scaleY}: Transform,
-): PlacedGlyph[] {
+): Placement[] {
   if (!pathData) {
     return [];
   }
   const key = `${scaleX} ${scaleY} ${pathData}`;
   const glyph = glyphCache.get(key) ?? createGlyph(pathData, scaleX, scaleY);
   glyphCache.set(key, glyph);
-  return [{...glyph, x: Math.round(x), y: Math.round(y)}];
+  return [{glyph, x: Math.round(x), y: Math.round(y)}];
 }
 
 /**
  * MathJax stretches a delimiter's extender too far and clips it with a nested
  * <svg>. Extenders are straight bars, so clamping their points equals clipping.
  */
-function flattenExtender(
-  svg: LiteElement,
-  transform: Transform,
-): PlacedGlyph[] {
+function flattenExtender(svg: LiteElement, transform: Transform): Placement[] {
   const [clipX, clipY, width, height] = getViewBox(svg);
   const origin = applyTranslation(
     transform,
@@ -145,10 +127,7 @@ function flattenExtender(
   });
 }
 
-function flattenElement(
-  element: LiteElement,
-  parent: Transform,
-): PlacedGlyph[] {
+function flattenElement(element: LiteElement, parent: Transform): Placement[] {
   const transform = getTransform(element, parent);
   switch (element.kind) {
     case 'g':
@@ -185,6 +164,6 @@ export function flattenSvg(svg: LiteElement): Atom[] {
   return elements.map((element, index) => ({
     left: offsets[index],
     right: offsets[index + 1] ?? Math.round(width),
-    glyphs: flattenElement(element, transform),
+    placements: flattenElement(element, transform),
   }));
 }

@@ -62,8 +62,15 @@ function readStacked(base: MmlNode, mark: MmlNode, marker: '^' | '_'): string {
   if (accent) {
     return baseText + accent;
   }
-  return HORIZONTAL_BRACES.test(markText)
-    ? baseText
+  if (HORIZONTAL_BRACES.test(markText)) {
+    return baseText;
+  }
+  // The label of an \overbrace must not read as an exponent.
+  const isLabel = base
+    .findNodes('mo')
+    .some(node => HORIZONTAL_BRACES.test(readNode(node)));
+  return isLabel
+    ? `${baseText} (${markText})`
     : baseText + readScript(mark, marker);
 }
 

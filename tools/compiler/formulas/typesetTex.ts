@@ -16,6 +16,10 @@ export interface TypesetFormula {
   mathml: MmlNode;
 }
 
+const UNESCAPED_PERCENT = /(?<!\\)%/;
+/** These outlive their formula, so the output would depend on the build order. */
+const STATEFUL_MACRO = /\\(Declare\w+|label|mathtoolsset|newcolumntype)\b/;
+
 // The font loads ranges such as the Polish letters on first use.
 mathjax.asyncLoad = require;
 mathjax.asyncIsSynchronous = true;
@@ -47,13 +51,21 @@ export function getChildElements(element: LiteElement): LiteElement[] {
 
 /** Throws when `tex` is invalid. */
 export function typesetTex(tex: string, isDisplay: boolean): TypesetFormula {
-  if (/(?<!\\)%/.test(tex)) {
+  if (UNESCAPED_PERCENT.test(tex)) {
     throw new Error('% starts a TeX comment; write \\%');
+  }
+  const statefulMacro = STATEFUL_MACRO.exec(tex);
+  if (statefulMacro) {
+    throw new Error(
+      `${statefulMacro[0]} is not supported: each formula stands alone`,
+    );
   }
   const container = mathDocument.convert(tex, {display: isDisplay});
   const [svg] = getChildElements(container);
   if (!svg.attributes.viewBox) {
-    throw new Error('Full-width layout (\\tag, multline) is not supported');
+    throw new Error(
+      '\\tag, multline and an inline \\\\ are not supported; use aligned in a display formula',
+    );
   }
   return {svg, mathml: outputJax.math.root};
 }

@@ -72,7 +72,7 @@ function createFormulaTables(
       ...columns,
       is_display: Number(isDisplay),
       placements: JSON.stringify(
-        placements.map(({outline, x, y}) => [getGlyphId(outline), x, y]),
+        placements.map(({glyph, x, y}) => [getGlyphId(glyph.outline), x, y]),
       ),
     }),
   );

@@ -24,10 +24,13 @@ interface PartDefinition<Value> {
 
 const COMMON_SOURCES = [
   'package-lock.json',
+  'src/core/content/bundleLayout.ts',
   'src/core/content/codeLines.ts',
   'src/core/content/languages.ts',
   'src/core/content/records.ts',
   'tools/compiler',
+  'tools/library/diagnostic.ts',
+  'tools/library/paths.ts',
 ];
 const DRAWING_SOURCES = [
   ...COMMON_SOURCES,
@@ -38,10 +41,11 @@ const DRAWING_SOURCES = [
   'src/shared/theme/fonts.ts',
   'tools/cases',
   'tools/kit',
+  'tools/player',
 ];
 
 // The compilers are imported on a cache miss only: their libraries load slowly.
-const PARTS: {[Name in PartName]: PartDefinition<PartValues[Name]>} = {
+export const PARTS: {[Name in PartName]: PartDefinition<PartValues[Name]>} = {
   text: {
     toolSources: [...COMMON_SOURCES, 'src/core/text', 'tools/cases'],
     listInputFiles: article => [
@@ -61,7 +65,7 @@ const PARTS: {[Name in PartName]: PartDefinition<PartValues[Name]>} = {
       (await import('./compileFigures')).compileFigures(article),
   },
   example: {
-    toolSources: [...DRAWING_SOURCES, 'tools/player'],
+    toolSources: DRAWING_SOURCES,
     listInputFiles: article =>
       listModuleFiles(path.join(article.path, EXAMPLE_FILE)),
     compile: async article =>

@@ -1,4 +1,5 @@
 import fs from 'node:fs';
+import {createRequire} from 'node:module';
 import type {Diagnostic} from '@tools/library/diagnostic';
 import {getErrorMessage} from '../errors';
 import {listModuleFiles} from './articleFiles';
@@ -10,9 +11,12 @@ export function unloadArticleModule(entryFile: string): void {
   }
 }
 
+/** Keeps no reference to the module: a cases.ts may hold megabytes of input. */
 export function loadArticleModule<Exports>(entryFile: string): Exports {
   unloadArticleModule(entryFile);
-  return require(entryFile);
+  const moduleExports = createRequire(entryFile)(entryFile);
+  unloadArticleModule(entryFile);
+  return moduleExports;
 }
 
 /** Points at the innermost stack frame that is in the author's own files. */
