@@ -2,13 +2,6 @@ import {execFileSync} from 'node:child_process';
 import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
-import {
-  afterEach,
-  beforeEach,
-  describe,
-  expect,
-  jest,
-  test,
 import {build} from 'esbuild';
 import {listFiles} from '@tools/compiler/fileSystem';
 import {MIN_ARTICLES_PER_WORKER} from '@tools/compiler/parts/compileLibraryParts';
