@@ -161,3 +161,29 @@ export const sieve = drawFlowchart([
   },
   {output: 'wszystkie liczby, które nie zostały wykreślone'},
 ]);
+
+export const shuntingYard = drawFlowchart([
+  {
+    while: 'jest symbol s',
+    do: [
+      {
+        if: 's to liczba',
+        then: [{output: 's'}],
+        else: [
+          {
+            if: 's = „(”',
+            then: ['połóż s na stos'],
+            else: [
+              {
+                if: 's = „)”',
+                then: [{call: 'zdejmij do „(”'}],
+                else: [{call: 'zdejmij silniejsze'}, 'połóż s na stos'],
+              },
+            ],
+          },
+        ],
+      },
+    ],
+  },
+  {output: 'stos'},
+]);

@@ -1,9 +1,12 @@
 import {drawText, type Anchor, type Point} from '../core';
+import {extendToX, extendToY} from './edges';
 import {
   ARROW_LENGTH,
   COLUMN_GAP,
   ROW_GAP,
+  appendFragment,
   attachFragment,
+  createEmptyFragment,
   createFragment,
   mergeFragments,
   placeFragment,
@@ -19,6 +22,7 @@ const ANSWER_HEIGHT = 12;
 const MIN_SIDE_EDGE_LENGTH = 14;
 const LEFT_BRANCH_PENALTY = 20;
 const ASYMMETRY_PENALTY = 8;
+const LADDER_PENALTY = 20;
 
 export interface Branch {
   answer: 'TAK' | 'NIE';
@@ -189,6 +193,42 @@ function listSymmetricLayouts(
   ];
 }
 
+/**
+ * The ladder of an else-if chain: `no` starts below all of `yes`, whose exits
+ * pass it on the right. It is tall, but only two columns wide.
+ */
+function listLadderLayouts(
+  diamond: Fragment,
+  yes: Branch,
+  no: Branch,
+): Fragment[] {
+  const hasBlocks =
+    yes.body.entryY !== undefined && no.body.entryY !== undefined;
+  if (!hasBlocks || yes.body.exits.length === 0 || no.body.breaks.length > 0) {
+    return [];
+  }
+  const below = placeBranchBelow(
+    diamond,
+    {...no, body: createEmptyFragment()},
+    LEFT,
+  );
+  const minRight = no.body.right + (no.body.isLadder ? 0 : COLUMN_GAP);
+  return listSidePlacements(diamond, yes, RIGHT, COLUMN_GAP).map(beside => {
+    const bottom = beside.bottom + ROW_GAP;
+    const ladder = appendFragment(
+      mergeFragments(diamond, below, {...beside, bottom, exits: []}),
+      no.body,
+    );
+    const right = Math.max(minRight, beside.right + COLUMN_GAP);
+    const exits = [
+      ...ladder.exits,
+      ...extendToX(extendToY(beside.exits, bottom), right),
+    ];
+    const penalty = ladder.penalty + LADDER_PENALTY;
+    return {...ladder, right, exits, penalty, isLadder: true};
+  });
+}
+
 /** Lists the layouts of a decision in which no edges cross. */
 export function listDecisionLayouts(
   diamond: Fragment,
@@ -203,5 +243,6 @@ export function listDecisionLayouts(
     ...listOneSidedLayouts(diamond, yes, no, RIGHT),
     ...listOneSidedLayouts(diamond, no, yes, LEFT),
     ...listOneSidedLayouts(diamond, yes, no, LEFT),
+    ...listLadderLayouts(diamond, yes, no),
   ];
 }

@@ -14,7 +14,7 @@ export interface FlowchartOptions {
   maxWidth?: number;
 }
 
-/** Draws the shortest chart of `statements` that fits in `maxWidth`. */
+/** Draws a compact chart of `statements` that fits in `maxWidth`. */
 export function drawFlowchart(
   statements: readonly FlowchartStatement[],
   options: FlowchartOptions = {},

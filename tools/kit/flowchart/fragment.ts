@@ -27,6 +27,8 @@ export interface Fragment {
   exits: readonly Route[];
   /** Unfinished edges out of the loop. Nothing lies to the right of their ends. */
   breaks: readonly Route[];
+  /** An exit runs along `right`, and an enclosing ladder may share it. */
+  isLadder?: boolean;
   /** Deferred, because most fragments are rejected candidates. */
   draw: () => Drawing;
 }

@@ -17,8 +17,8 @@ import {listWrappings} from './lineBreaks';
 import {layOutEndlessLoop, layOutRepeatLoop, listWhileLayouts} from './loops';
 import {canFallThrough, type FlowNode} from './statements';
 
-/** A costlier layout is kept only if it saves more than this on one side. */
-const MIN_EXTENT_GAIN = 2;
+/** Bounds the work, because a decision combines every pair of its branches' layouts. */
+const MAX_LAYOUT_COUNT = 16;
 
 function getCost(fragment: Fragment): number {
   return fragment.bottom + fragment.penalty;
@@ -28,36 +28,49 @@ function getWidth(fragment: Fragment): number {
   return fragment.right - fragment.left;
 }
 
-/**
- * Keeps the Pareto front over cost, left extent and right extent, cheapest
- * first. If no layout fits in `maxWidth`, it keeps the narrowest one.
- */
-function pruneLayouts(
-  layouts: readonly Fragment[],
-  maxWidth: number,
+/** Keeps a costlier layout only if it is more than `tolerance` narrower on one side. */
+function getParetoFront(
+  cheapestFirst: readonly Fragment[],
+  tolerance: number,
 ): Fragment[] {
-  const minWidth = layouts.reduce(
-    (width, layout) => Math.min(width, getWidth(layout)),
-    Infinity,
-  );
-  const candidates = layouts
-    .filter(layout => getWidth(layout) <= Math.max(maxWidth, minWidth))
-    .sort(
-      (first, second) =>
-        getCost(first) - getCost(second) || getWidth(first) - getWidth(second),
-    );
   const front: Fragment[] = [];
-  for (const candidate of candidates) {
+  for (const candidate of cheapestFirst) {
     const isDominated = front.some(
       ({left, right}) =>
-        left >= candidate.left - MIN_EXTENT_GAIN &&
-        right <= candidate.right + MIN_EXTENT_GAIN,
+        left >= candidate.left - tolerance &&
+        right <= candidate.right + tolerance,
     );
     if (!isDominated) {
       front.push(candidate);
     }
   }
   return front;
+}
+
+/** Keeps a few diverse layouts that fit in `maxWidth`, cheapest first, and always the narrowest one. */
+function pruneLayouts(
+  layouts: readonly Fragment[],
+  maxWidth: number,
+): Fragment[] {
+  if (layouts.length === 0) {
+    return [];
+  }
+  const fullFront = getParetoFront(
+    [...layouts].sort(
+      (first, second) =>
+        getCost(first) - getCost(second) || getWidth(first) - getWidth(second),
+    ),
+    0,
+  );
+  const narrowest = fullFront.reduce((best, layout) =>
+    getWidth(layout) < getWidth(best) ? layout : best,
+  );
+  const fitting = fullFront.filter(layout => getWidth(layout) <= maxWidth);
+  let front = fitting;
+  for (let tolerance = 2; front.length > MAX_LAYOUT_COUNT; tolerance += 2) {
+    front = getParetoFront(fitting, tolerance);
+  }
+  return [...new Set([...front, narrowest])];
 }
 
 function listBlockLayouts(type: FlowchartBlockType, text: string): Fragment[] {
