@@ -22,10 +22,6 @@ export function listModules(article: ArticleDirectory): string[] {
   return listFiles(article.path).filter(file => file.endsWith('.ts'));
 }
 
-export function listLintedFiles(article: ArticleDirectory): string[] {
-  return listFiles(article.path).filter(file => /\.[jt]s$/.test(file));
-}
-
 export function readRawFrontMatter(article: ArticleDirectory): string {
   return FRONT_MATTER.exec(readArticleFile(article))?.[0] ?? '';
 }

@@ -11,12 +11,7 @@ import {
   listProgramFiles,
 } from '@tools/compiler/sources/articleFiles';
 import type {ArticleDirectory} from '@tools/library/articleDirectories';
-import {
-  listLintedFiles,
-  listModules,
-  readArticleFile,
-  readRawFrontMatter,
-} from './articleFiles';
+import {listModules, readArticleFile, readRawFrontMatter} from './articleFiles';
 import {
   checkEachArticle,
   type ArticleCheck,
@@ -162,9 +157,7 @@ function listLintStages(fix: boolean): Stage[] {
         (await import('./stages/lint')).lintArticles(articles),
       dependencies: {
         projectPaths: [...BASE_PATHS, '.eslintrc.js'],
-        readInputs: article => [
-          hashFiles(listLintedFiles(article), article.path),
-        ],
+        readInputs: article => [hashFiles(listModules(article), article.path)],
       },
     },
     {

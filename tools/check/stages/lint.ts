@@ -2,9 +2,10 @@ import path from 'node:path';
 import {ESLint} from 'eslint';
 import type {ArticleDirectory} from '@tools/library/articleDirectories';
 import {PROJECT_ROOT} from '@tools/library/paths';
-import {listLintedFiles} from '../articleFiles';
+import {listModules} from '../articleFiles';
 import type {Finding} from '../stage';
 
+/** The verifier lints code/main.js, with rules of its own. */
 export async function lintArticles(
   articles: ArticleDirectory[],
 ): Promise<Finding[]> {
@@ -13,15 +14,12 @@ export async function lintArticles(
     useEslintrc: false,
     overrideConfigFile: path.join(PROJECT_ROOT, '.eslintrc.js'),
   });
-  const results = await eslint.lintFiles(articles.flatMap(listLintedFiles));
+  const results = await eslint.lintFiles(articles.flatMap(listModules));
   return results.flatMap(({filePath, messages}) =>
-    messages
-      // The notice that a file is ignored has no rule, and is not fatal.
-      .filter(({ruleId, fatal}) => ruleId || fatal)
-      .map(({line, message, ruleId}) => ({
-        file: filePath,
-        line,
-        message: ruleId ? `${message} (${ruleId})` : message,
-      })),
+    messages.map(({line, message, ruleId}) => ({
+      file: filePath,
+      line,
+      message: ruleId ? `${message} (${ruleId})` : message,
+    })),
   );
 }

@@ -5,7 +5,12 @@ import {PROJECT_ROOT} from '@tools/library/paths';
 import {listModules} from '../articleFiles';
 import type {Finding} from '../stage';
 
-function createProgram(files: string[]): ts.Program {
+const UNRESOLVED_REFERENCE = /^Cannot find (?:name|module)/;
+
+function createProgram(
+  files: string[],
+  overrides: ts.CompilerOptions,
+): ts.Program {
   const {config} = ts.readConfigFile(
     path.join(PROJECT_ROOT, 'tsconfig.json'),
     ts.sys.readFile,
@@ -14,18 +19,21 @@ function createProgram(files: string[]): ts.Program {
     {...config, include: [], files},
     ts.sys,
     PROJECT_ROOT,
+    overrides,
   );
-  // An article's modules also run in Node, so they cannot use the DOM.
+  // An article uses neither React nor the DOM, whose types are large.
+  delete options.jsx;
   options.lib = options.lib?.filter(name => !name.startsWith('lib.dom'));
   const host = ts.createCompilerHost(options);
   host.jsDocParsingMode = ts.JSDocParsingMode.ParseForTypeErrors;
   return ts.createProgram(files, options, host);
 }
 
-/** Checks the articles' own modules. What they import is only parsed. */
-export function checkTypes(articles: ArticleDirectory[]): Finding[] {
-  const files = articles.flatMap(listModules);
-  const program = createProgram(files);
+function findTypeErrors(
+  files: string[],
+  overrides: ts.CompilerOptions = {},
+): Finding[] {
+  const program = createProgram(files, overrides);
   return files.flatMap(file => {
     const sourceFile = program.getSourceFile(file);
     if (!sourceFile) {
@@ -41,4 +49,14 @@ export function checkTypes(articles: ArticleDirectory[]): Finding[] {
       message: `${ts.flattenDiagnosticMessageText(messageText, '\n')} (TS${code})`,
     }));
   });
+}
+
+/** Checks the articles' own modules. What they import is only parsed. */
+export function checkTypes(articles: ArticleDirectory[]): Finding[] {
+  const files = articles.flatMap(listModules);
+  // Node's types are slow to parse, and few articles need them.
+  const findings = findTypeErrors(files, {types: []});
+  return findings.some(({message}) => UNRESOLVED_REFERENCE.test(message))
+    ? findTypeErrors(files)
+    : findings;
 }
