@@ -13,7 +13,6 @@ import {
   type TextOptions,
   type Tone,
 } from '../core';
-import {clipPolyline} from './clipping';
 import type {PositionGenerator} from './labelPositions';
 import {clampValue} from './sampling';
 
@@ -48,11 +47,21 @@ function listStrokes({shapes}: Drawing): Segment[][] {
     );
 }
 
+/** Compares the center's distance from the line with the box's reach toward it. */
+function isCutByLine(box: Box, [from, to]: readonly Point[]): boolean {
+  const dx = to.x - from.x;
+  const dy = to.y - from.y;
+  const distance =
+    dx * (box.y + box.height / 2 - from.y) -
+    dy * (box.x + box.width / 2 - from.x);
+  const reach = (Math.abs(dx) * box.height + Math.abs(dy) * box.width) / 2;
+  return Math.abs(distance) <= reach;
+}
+
 function countCrossings(box: Box, strokes: readonly Segment[][]): number {
   return strokes.filter(segments =>
     segments.some(
-      ({ends, bounds}) =>
-        hasOverlap(box, bounds) && clipPolyline(ends, box).length > 0,
+      ({ends, bounds}) => hasOverlap(box, bounds) && isCutByLine(box, ends),
     ),
   ).length;
 }
