@@ -55,9 +55,11 @@ export const shortestPathTree = addLegend(
 export const proof = addLegend(
   drawGraph(
     {
-      vertices: ['s', 'v', 'y', 'u'],
+      vertices: ['s', 'p', 'v', 'y', 'u'],
+      labels: {p: 'p[u]'},
       edges: [
-        {from: 's', to: 'u', dashed: true, tone: 'primary'},
+        {from: 's', to: 'p', dashed: true, tone: 'primary'},
+        {from: 'p', to: 'u', tone: 'primary'},
         {from: 's', to: 'v', dashed: true},
         {from: 'v', to: 'y'},
         {from: 'y', to: 'u', dashed: true, label: '≥ 0'},
@@ -65,9 +67,11 @@ export const proof = addLegend(
       directed: true,
     },
     {
-      positions: {s: [0, 0], v: [1, 1], y: [3, 1], u: [4, 0]},
+      positions: {s: [0, 1], p: [1, 0], v: [1, 2], y: [2.5, 2], u: [3, 0]},
       height: 160,
-      groups: [{vertices: ['s', 'v'], tone: 'success', label: 'zatwierdzone'}],
+      groups: [
+        {vertices: ['s', 'p', 'v'], tone: 'success', label: 'zatwierdzone'},
+      ],
       tones: {u: 'primary', y: 'warning'},
       notes: {y: 'd[y] ≥ d[u]'},
     },
