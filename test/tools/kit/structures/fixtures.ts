@@ -1,10 +1,4 @@
-import {
-  flattenPath,
-  type Drawing,
-  type GraphEdge,
-  type Point,
-  type TextShape,
-} from '@kit';
+import {flattenPath, type Drawing, type GraphEdge, type Point} from '@kit';
 import {createRandom, type Random} from '@tools/cases/random';
 import {findDrawingFaults} from '@tools/kit/checks/findDrawingFaults';
 
@@ -64,18 +58,6 @@ export function findFaultsAcrossSeeds(
       fault => `Seed ${seed}: ${fault}`,
     ),
   ).flat();
-}
-
-export function getTexts({shapes}: Drawing): TextShape[] {
-  return shapes.filter(shape => shape.type === 'text');
-}
-
-export function getText(drawing: Drawing, text: string): TextShape {
-  const shape = getTexts(drawing).find(candidate => candidate.text === text);
-  if (!shape) {
-    throw new Error(`The drawing has no text "${text}".`);
-  }
-  return shape;
 }
 
 /** Returns each edge or link as a polyline, without its arrowhead. */

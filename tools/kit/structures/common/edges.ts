@@ -114,6 +114,10 @@ export function createLoop(
   ];
 }
 
+export function isLoopRoute(route: Route): boolean {
+  return route.length === 4;
+}
+
 function sampleRoute(route: Route): Point[] {
   const length = sumBy(route.slice(1), (point, index) =>
     getDistance(route[index], point),

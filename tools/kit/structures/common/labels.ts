@@ -1,4 +1,5 @@
 import {
+  LINE_HEIGHT,
   drawRect,
   drawText,
   getBezierPoint,
@@ -7,6 +8,7 @@ import {
   hasOverlap,
   inflateBox,
   isHighlightTone,
+  measureText,
   overlay,
   uniteBoxes,
   type Box,
@@ -15,15 +17,16 @@ import {
   type Size,
   type TextOptions,
 } from '../../core';
-import {findCheapest, type EdgeStyle, type Route} from './edges';
-import {formatNodeText, measureTextBlock, type NodeNote} from './nodes';
+import {intersectsOutlines} from '../../core/outlines';
+import {formatCellValue} from '../../sequences/cells';
+import {findCheapest, isLoopRoute, type EdgeStyle, type Route} from './edges';
+import {type NodeNote} from './nodes';
 import {
   clampNumber,
   createCenteredBox,
   getBoxClearance,
   getPolarPoint,
   getRadialPoint,
-  intersectsPolyline,
   sumBy,
   type Outline,
 } from './outline';
@@ -34,6 +37,8 @@ const EDGE_RATIOS = [
 const NOTE_DIRECTION_COUNT = 16;
 const IMPROVEMENT_PASS_COUNT = 3;
 const LINE_COST = 30;
+const NEARBY_LINE_COST = 6;
+const NEARBY_DISTANCE = 5;
 const OVERLAP_COST = 60;
 const OFF_EDGE_COST = 8;
 
@@ -72,14 +77,17 @@ export interface LabeledEdge {
 
 // Always measured in the wider font, so that a tone does not move a label.
 export function measureLabel(text: string, size: number): Size {
-  const block = measureTextBlock(text, {size, font: 'semibold'});
-  return text === ''
-    ? {width: 0, height: 0}
-    : {width: block.width + 4, height: block.height - 1};
+  if (text === '') {
+    return {width: 0, height: 0};
+  }
+  return {
+    width: measureText(text, {size, font: 'semibold'}) + 4,
+    height: text.split('\n').length * size * LINE_HEIGHT - 1,
+  };
 }
 
 export function getNoteText(note: NodeNote | undefined): string {
-  return formatNodeText(typeof note === 'object' ? note.text : (note ?? ''));
+  return formatCellValue(typeof note === 'object' ? note.text : (note ?? ''));
 }
 
 /** Returns the area of the arrowhead at `tip`, which points away from `from`. */
@@ -96,6 +104,8 @@ function getEdgeCandidates(
   size: Size,
   offEdgeCost: number,
 ): Candidate[] {
+  // The right side of a loop is its inside.
+  const sideAngles = isLoopRoute(route) ? [0] : [0, Math.PI];
   return EDGE_RATIOS.flatMap(ratio => {
     const point = getBezierPoint(route, ratio);
     const next = getBezierPoint(route, ratio + 0.01);
@@ -108,10 +118,13 @@ function getEdgeCandidates(
     const cost = OFF_EDGE_COST + 30 * Math.abs(ratio - 0.5);
     return [
       {box: createCenteredBox(point, size), cost},
-      ...[normal, normal + Math.PI].map(angle => ({
-        box: createCenteredBox(getPolarPoint(point, angle, distance), size),
+      ...sideAngles.map(sideAngle => ({
+        box: createCenteredBox(
+          getPolarPoint(point, normal + sideAngle, distance),
+          size,
+        ),
         // The sine breaks the tie in favor of the upper side.
-        cost: cost + offEdgeCost + Math.sin(angle),
+        cost: cost + offEdgeCost + Math.sin(normal + sideAngle),
       })),
     ];
   });
@@ -123,12 +136,15 @@ export function requestEdgeLabel(
   size: number,
   position: 'on' | 'beside',
 ): LabelRequest[] {
-  const text = formatNodeText(style.label ?? '');
+  const text = formatCellValue(style.label ?? '');
   if (text === '') {
     return [];
   }
   const {tone} = style;
-  const offEdgeCost = position === 'on' ? OFF_EDGE_COST : 1 - OFF_EDGE_COST;
+  // On its edge, a minus sign would read as a part of the line.
+  const prefersEdge =
+    position === 'on' && !isLoopRoute(route) && !/^[−-]/.test(text);
+  const offEdgeCost = prefersEdge ? OFF_EDGE_COST : 1 - OFF_EDGE_COST;
   return [
     {
       text,
@@ -183,6 +199,10 @@ function getOverlapCost(areas: Obstacles['areas'], box: Box): number {
   );
 }
 
+function countCrossingLines(box: Box, lines: Obstacles['lines']): number {
+  return lines.filter(line => intersectsOutlines(box, [line])).length;
+}
+
 function moveInside(box: Box, frame: Box): Box {
   return {
     ...box,
@@ -196,7 +216,7 @@ function scoreCandidates(
   obstacles: Obstacles,
 ): Candidate[] {
   const boxes = candidates.map(({box}) => moveInside(box, obstacles.frame));
-  const region = uniteBoxes(boxes);
+  const region = inflateBox(uniteBoxes(boxes), NEARBY_DISTANCE);
   const areas = obstacles.areas.filter(area => hasOverlap(area, region));
   const lines = obstacles.lines.filter(
     line => line !== ownLine && hasOverlap(getBoundingBox(line), region),
@@ -206,7 +226,9 @@ function scoreCandidates(
     cost:
       candidates[index].cost +
       getOverlapCost(areas, box) +
-      LINE_COST * sumBy(lines, line => Number(intersectsPolyline(box, line))),
+      LINE_COST * countCrossingLines(box, lines) +
+      NEARBY_LINE_COST *
+        countCrossingLines(inflateBox(box, NEARBY_DISTANCE), lines),
   }));
 }
 
@@ -218,12 +240,14 @@ export function placeLabels(
   const candidateLists = requests.map(request =>
     scoreCandidates(request, obstacles),
   );
+  const regions = candidateLists.map(candidates =>
+    uniteBoxes(candidates.map(({box}) => box)),
+  );
   const boxes: Box[] = [];
   for (let pass = 0; pass < IMPROVEMENT_PASS_COUNT; pass++) {
     candidateLists.forEach((candidates, index) => {
-      const region = uniteBoxes(candidates.map(({box}) => box));
       const neighbors = boxes.filter(
-        (box, other) => other !== index && hasOverlap(box, region),
+        (box, other) => other !== index && hasOverlap(box, regions[index]),
       );
       boxes[index] = findCheapest(
         candidates,
@@ -242,7 +266,7 @@ export function drawPlacedLabels(
   return overlay(
     labels.map(
       ({box}) =>
-        lines.some(line => intersectsPolyline(inflateBox(box, -0.25), line)) &&
+        intersectsOutlines(inflateBox(box, -0.25), lines) &&
         drawRect(box, {fill: 'surface', stroke: 'none', radius: 4}),
     ),
     labels.map(({text, box, textOptions}) => ({

@@ -1,21 +1,24 @@
 import {
   LINE_HEIGHT,
+  MIN_TEXT_SIZE,
   drawCircle,
   drawRect,
   drawText,
   fitTextSize,
+  getAnchorPoint,
   getCenter,
   getToneColors,
   measureText,
+  measureWidestText,
   overlay,
   type Drawing,
-  type FontOptions,
   type Paint,
   type Size,
   type StyleOptions,
   type Tone,
 } from '../../core';
-import type {Outline} from './outline';
+
+import {createCenteredBox, type Outline} from './outline';
 
 export const NODE_FONT = 'semibold';
 
@@ -60,28 +63,20 @@ export function getNodeValue<Node, T>(
   return value === false || value === null ? undefined : value;
 }
 
-export function resolveNodeStyle(tone: Optional<NodeTone>): NodeStyle {
-  return typeof tone === 'string' ? {tone} : tone || {};
-}
-
-export function formatNodeText(text: NodeText): string {
-  return typeof text === 'string'
-    ? text
-    : String(text).replace('Infinity', '∞').replace('-', '−').replace('.', ',');
-}
-
-export function measureTextBlock(
-  text: string,
-  options: FontOptions & {size: number},
-): Size {
+/** The first line of a node's text is its value; the others are small details. */
+export function measureNodeText(text: string, size: number): Size {
+  const [value, ...details] = text.split('\n');
   return {
-    width: measureText(text, options),
-    height: text.split('\n').length * options.size * LINE_HEIGHT,
+    width: Math.max(
+      measureText(value, {size, font: NODE_FONT}),
+      measureWidestText(details, {size: MIN_TEXT_SIZE}),
+    ),
+    height: (size + details.length * MIN_TEXT_SIZE) * LINE_HEIGHT,
   };
 }
 
 function fitNodeTextSize(text: string, width: number, size: number): number {
-  return fitTextSize([text], width - 2 * MIN_LABEL_PADDING, {
+  return fitTextSize(text.split('\n', 1), width - 2 * MIN_LABEL_PADDING, {
     size,
     font: NODE_FONT,
   });
@@ -93,16 +88,16 @@ export function measureRoundNode(
   diameter: number,
   size: number,
 ): Size {
-  const fitted = measureTextBlock(text, {
-    size: fitNodeTextSize(text, diameter, size),
-    font: NODE_FONT,
-  });
-  if (
-    Math.max(fitted.width + MIN_LABEL_PADDING, fitted.height + 4) <= diameter
-  ) {
+  // A number shrinks to keep its circle; a word keeps the size of the other words.
+  const isWord = /\p{L}{3}/u.test(text);
+  const fitted = measureNodeText(
+    text,
+    isWord ? size : fitNodeTextSize(text, diameter, size),
+  );
+  if (Math.max(fitted.width, fitted.height) + MIN_LABEL_PADDING <= diameter) {
     return {width: diameter, height: diameter};
   }
-  const block = measureTextBlock(text, {size, font: NODE_FONT});
+  const block = measureNodeText(text, size);
   const height = Math.max(diameter, block.height + diameter / 4);
   return {width: Math.max(height, block.width + 0.4 * height), height};
 }
@@ -120,12 +115,25 @@ export function drawNode(
   size: number,
   style: StyleOptions & {color?: Paint},
 ): Drawing {
+  const [value, ...details] = text.split('\n');
+  const valueSize = fitNodeTextSize(text, outline.width, size);
+  const block = createCenteredBox(
+    getCenter(outline),
+    measureNodeText(text, valueSize),
+  );
+  const color = style.color ?? getToneColors(style.tone, style.solid).text;
   return overlay(
     drawOutline(outline, style),
-    drawText(text, getCenter(outline), {
-      size: fitNodeTextSize(text, outline.width, size),
+    drawText(value, getAnchorPoint(block, 'top'), {
+      size: valueSize,
       font: NODE_FONT,
-      color: style.color ?? getToneColors(style.tone, style.solid).text,
+      color,
+      anchor: 'top',
+    }),
+    drawText(details.join('\n'), getAnchorPoint(block, 'bottom'), {
+      size: MIN_TEXT_SIZE,
+      color,
+      anchor: 'bottom',
     }),
   );
 }

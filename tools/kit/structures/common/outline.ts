@@ -1,6 +1,5 @@
 import {
   getCenter,
-  getCorners,
   inflateBox,
   interpolatePoint,
   type Box,
@@ -132,30 +131,5 @@ export function getSegmentDistance(
 export function getCrossProduct(from: Point, to: Point, point: Point): number {
   return (
     (to.x - from.x) * (point.y - from.y) - (point.x - from.x) * (to.y - from.y)
-  );
-}
-
-function intersectsSegment(box: Box, from: Point, to: Point): boolean {
-  if (
-    Math.max(from.x, to.x) < box.x ||
-    Math.min(from.x, to.x) > box.x + box.width ||
-    Math.max(from.y, to.y) < box.y ||
-    Math.min(from.y, to.y) > box.y + box.height
-  ) {
-    return false;
-  }
-  const sides = getCorners(box).map(corner =>
-    getCrossProduct(from, to, corner),
-  );
-  return Math.min(...sides) <= 0 && Math.max(...sides) >= 0;
-}
-
-export function intersectsPolyline(
-  box: Box,
-  points: readonly Point[],
-): boolean {
-  return points.some(
-    (point, index) =>
-      index > 0 && intersectsSegment(box, points[index - 1], point),
   );
 }

@@ -11,6 +11,7 @@ import {
   type Point,
   type Tone,
 } from '../../core';
+import {resolveCellStyle} from '../../sequences/cells';
 import {
   drawRoute,
   flattenRoute,
@@ -32,7 +33,6 @@ import {
   drawOutline,
   getNodeValue,
   measureRoundNode,
-  resolveNodeStyle,
   type NodeNote,
   type NodeStyle,
   type NodeTone,
@@ -44,7 +44,7 @@ import {
   type Outline,
 } from '../common/outline';
 import {drawGroupArea, getGroupAreas, getGroupOutline} from './groups';
-import {getVertexTextSize, layoutGraph} from './layoutGraph';
+import {computeGraphLayout, getVertexTextSize} from './layoutGraph';
 import {normalizeGraph, type NormalizedGraph} from './normalizeGraph';
 import {routeEdges} from './routeEdges';
 import type {
@@ -66,7 +66,7 @@ const GROUP_TONES: readonly Tone[] = [
 const ACCEPTING_RING_GAP = 3;
 
 /** How far labels of edges and groups may extend the frame up and down. */
-const LABEL_OVERHANG = 60;
+const LABEL_OVERHANG = 120;
 
 export interface VertexGroup<V extends VertexId = number> {
   vertices: readonly V[];
@@ -149,12 +149,10 @@ function requestGroupLabel(
         -Math.PI / 2,
       ),
     );
-  return requests
-    .slice(0, 1)
-    .map(request => ({
-      ...request,
-      candidates: requests.flatMap(({candidates}) => candidates),
-    }));
+  return requests.slice(0, 1).map(request => ({
+    ...request,
+    candidates: requests.flatMap(({candidates}) => candidates),
+  }));
 }
 
 function drawAcceptingRing(
@@ -168,13 +166,26 @@ function drawAcceptingRing(
   });
 }
 
-export function drawGraph<V extends VertexId = number>(
+// Overloads, because inference would narrow the ids to the literals in `edges`.
+export function drawGraph(
+  data: GraphData<number>,
+  options?: GraphOptions<number>,
+): GraphDrawing;
+export function drawGraph(
+  data: GraphData<string>,
+  options?: GraphOptions<string>,
+): GraphDrawing;
+export function drawGraph(
+  data: GraphData<VertexId>,
+  options?: GraphOptions<VertexId>,
+): GraphDrawing;
+export function drawGraph<V extends VertexId>(
   data: GraphData<V>,
-  options: GraphOptions<NoInfer<V>> = {},
+  options: GraphOptions<V> = {},
 ): GraphDrawing {
   const graph = normalizeGraph(data);
   const {vertices, getIndex} = graph;
-  const layout = options.layout ?? layoutGraph(data, options);
+  const layout = options.layout ?? computeGraphLayout(graph, options);
   const labelSize = layout.radius < 14 ? 11 : 12;
 
   const accepting = new Set(options.accepting?.map(getIndex));
@@ -187,7 +198,7 @@ export function drawGraph<V extends VertexId = number>(
 
   const requests = graph.edges.map((edge, index) => ({
     pair: graph.pairs[index],
-    directed: edge.directed ?? data.directed ?? false,
+    directed: edge.directed ?? graph.directed,
     bend: edge.bend,
   }));
   const startIndex =
@@ -240,13 +251,7 @@ export function drawGraph<V extends VertexId = number>(
   // Notes are placed last and inside the bounds, so they move and resize nothing.
   const labels = placeLabels(
     [
-      ...edges.flatMap(edge =>
-        requestEdgeLabel(
-          edge,
-          labelSize,
-          edge.route.length === 4 ? 'beside' : 'on',
-        ),
-      ),
+      ...edges.flatMap(edge => requestEdgeLabel(edge, labelSize, 'on')),
       ...groups.flatMap(({labelRequests}) => labelRequests),
     ],
     {
@@ -281,7 +286,7 @@ export function drawGraph<V extends VertexId = number>(
       drawRoute(route, style, directed ? 'end' : 'none'),
     ),
     vertices.map((vertex, index) => {
-      const style = resolveNodeStyle(
+      const style = resolveCellStyle(
         getNodeValue(options.tones, vertex, vertex),
       );
       return [

@@ -1,38 +1,21 @@
 import {
   drawPolygon,
   getCenter,
-  getCorners,
-  inflateBox,
   type Drawing,
   type Point,
   type Tone,
 } from '../../core';
+import {closePolyline, getOutlines} from '../../core/outlines';
 import {
   getCrossProduct,
-  getPolarPoint,
   getSegmentDistance,
   inflateOutline,
   type Outline,
 } from '../common/outline';
 
-const QUARTER_SAMPLE_COUNT = 6;
-
 /** Returns the part of a group's area that surrounds `node`. */
 export function getGroupOutline(node: Outline): Outline {
   return inflateOutline(node, Math.min(8, node.height / 4));
-}
-
-function traceOutline(outline: Outline): Point[] {
-  return getCorners(inflateBox(outline, -outline.radius)).flatMap(
-    (corner, cornerIndex) =>
-      Array.from({length: QUARTER_SAMPLE_COUNT + 1}, (_, step) =>
-        getPolarPoint(
-          corner,
-          (Math.PI / 2) * (cornerIndex + 2 + step / QUARTER_SAMPLE_COUNT),
-          outline.radius,
-        ),
-      ),
-  );
 }
 
 /** Andrew's monotone chain. */
@@ -81,12 +64,14 @@ function touchesHull(hull: readonly Point[], node: Outline): boolean {
 export function getGroupAreas(
   members: readonly Outline[],
   outsiders: readonly Outline[],
-): Point[][] {
-  const contours = members.map(member => traceOutline(getGroupOutline(member)));
+): (readonly Point[])[] {
+  const contours = members.flatMap(member =>
+    getOutlines({type: 'rect', ...getGroupOutline(member)}),
+  );
   const hull = getConvexHull(contours.flat());
   return members.length < 2 || outsiders.some(node => touchesHull(hull, node))
     ? contours
-    : [hull];
+    : [closePolyline(hull)];
 }
 
 export function drawGroupArea(area: readonly Point[], tone: Tone): Drawing {

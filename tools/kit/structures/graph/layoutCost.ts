@@ -7,7 +7,8 @@ import {
 } from '../common/outline';
 import type {IndexPair} from './types';
 
-const CROSSING_COST = 200;
+const CROSSING_COST = 300;
+const PROXIMITY_WEIGHT = 3;
 
 export interface LayoutProblem {
   vertexCount: number;
@@ -23,16 +24,66 @@ function getShortfallCost(distance: number, minimum: number): number {
   return distance < minimum ? (minimum - distance) ** 2 : 0;
 }
 
-function hasCrossing(
+function separatesEnds(
   points: readonly Point[],
-  first: IndexPair,
-  second: IndexPair,
+  line: IndexPair,
+  ends: IndexPair,
 ): boolean {
-  const separates = (line: IndexPair, ends: IndexPair): boolean =>
-    getCrossProduct(points[line[0]], points[line[1]], points[ends[0]]) *
-      getCrossProduct(points[line[0]], points[line[1]], points[ends[1]]) <
-    0;
-  return separates(first, second) && separates(second, first);
+  const from = points[line[0]];
+  const to = points[line[1]];
+  return (
+    getCrossProduct(from, to, points[ends[0]]) *
+      getCrossProduct(from, to, points[ends[1]]) <
+    0
+  );
+}
+
+function getSpacingCost(first: Point, second: Point, minimum: number): number {
+  return getShortfallCost(
+    getVectorLength(first.x - second.x, first.y - second.y),
+    minimum,
+  );
+}
+
+function getProximityCost(
+  problem: LayoutProblem,
+  points: readonly Point[],
+  vertex: number,
+  pair: IndexPair,
+): number {
+  if (vertex === pair[0] || vertex === pair[1]) {
+    return 0;
+  }
+  const distance = getSegmentDistance(
+    points[vertex],
+    points[pair[0]],
+    points[pair[1]],
+  );
+  return PROXIMITY_WEIGHT * getShortfallCost(distance, problem.minEdgeDistance);
+}
+
+function getEdgeCost(
+  problem: LayoutProblem,
+  points: readonly Point[],
+  pair: IndexPair,
+): number {
+  let cost = getSpacingCost(
+    points[pair[0]],
+    points[pair[1]],
+    problem.minEdgeLength,
+  );
+  for (let vertex = 0; vertex < points.length; vertex++) {
+    cost += getProximityCost(problem, points, vertex, pair);
+  }
+  for (const other of problem.pairs) {
+    if (
+      separatesEnds(points, pair, other) &&
+      separatesEnds(points, other, pair)
+    ) {
+      cost += CROSSING_COST;
+    }
+  }
+  return cost;
 }
 
 /** Sums the crossings and the crowding that depend on the position of `vertex`. */
@@ -41,37 +92,21 @@ export function getVertexCost(
   points: readonly Point[],
   vertex: number,
 ): number {
-  const {pairs, minEdgeLength, minVertexDistance, minEdgeDistance} = problem;
-  const getDistanceTo = (other: number): number =>
-    getVectorLength(
-      points[other].x - points[vertex].x,
-      points[other].y - points[vertex].y,
-    );
-  const getProximityCost = (index: number, pair: IndexPair): number =>
-    index === pair[0] || index === pair[1]
-      ? 0
-      : 3 *
-        getShortfallCost(
-          getSegmentDistance(points[index], points[pair[0]], points[pair[1]]),
-          minEdgeDistance,
-        );
-
-  let cost = sumBy(points, (_, other) =>
-    other === vertex
-      ? 0
-      : getShortfallCost(getDistanceTo(other), minVertexDistance),
-  );
-  for (const pair of pairs) {
-    if (pair[0] === vertex || pair[1] === vertex) {
-      const neighbor = pair[0] === vertex ? pair[1] : pair[0];
-      cost += getShortfallCost(getDistanceTo(neighbor), minEdgeLength);
-      cost += sumBy(points, (_, other) => getProximityCost(other, pair));
-      cost +=
-        CROSSING_COST *
-        sumBy(pairs, other => Number(hasCrossing(points, pair, other)));
-    } else {
-      cost += getProximityCost(vertex, pair);
+  let cost = 0;
+  for (let other = 0; other < points.length; other++) {
+    if (other !== vertex) {
+      cost += getSpacingCost(
+        points[vertex],
+        points[other],
+        problem.minVertexDistance,
+      );
     }
+  }
+  for (const pair of problem.pairs) {
+    cost +=
+      pair[0] === vertex || pair[1] === vertex
+        ? getEdgeCost(problem, points, pair)
+        : getProximityCost(problem, points, vertex, pair);
   }
   return cost;
 }

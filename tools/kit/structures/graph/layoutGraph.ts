@@ -7,8 +7,9 @@ import {
   type Point,
   type Size,
 } from '../../core';
+import {formatCellValue} from '../../sequences/cells';
 import {measureLabel} from '../common/labels';
-import {formatNodeText, getNodeValue, measureRoundNode} from '../common/nodes';
+import {getNodeValue, measureRoundNode} from '../common/nodes';
 import {clampNumber, getPolarPoint} from '../common/outline';
 import {fitPoints} from './fitPoints';
 import {
@@ -60,7 +61,7 @@ function createProblem<V extends VertexId>(
     0,
     ...graph.edges.map(
       ({label, weight}) =>
-        measureLabel(formatNodeText(label ?? weight ?? ''), 12).width,
+        measureLabel(formatCellValue(label ?? weight ?? ''), 12).width,
     ),
   );
   return {
@@ -169,7 +170,7 @@ function readLayers<V extends VertexId>(
 
 function computeCenters<V extends VertexId>(
   graph: NormalizedGraph<V>,
-  directed: boolean,
+
   area: Area,
   {positions, layers, method = 'stress', direction}: GraphLayoutOptions<V>,
 ): Point[] {
@@ -207,7 +208,11 @@ function computeCenters<V extends VertexId>(
         direction,
       );
     case 'layered': {
-      const rankedLayers = getRankedLayers(vertexCount, graph.pairs, directed);
+      const rankedLayers = getRankedLayers(
+        vertexCount,
+        graph.pairs,
+        graph.directed,
+      );
       return reduceCrossings(
         problem,
         rankedLayers,
@@ -225,14 +230,12 @@ function computeCenters<V extends VertexId>(
   }
 }
 
-/** Is deterministic. Pass the result to `drawGraph` to keep positions between steps. */
-export function layoutGraph<V extends VertexId = number>(
-  data: GraphData<V>,
-  options: GraphLayoutOptions<NoInfer<V>> = {},
+export function computeGraphLayout<V extends VertexId>(
+  graph: NormalizedGraph<V>,
+  options: GraphLayoutOptions<V>,
 ): GraphLayout {
-  const graph = normalizeGraph(data);
-  const {width = MAX_WIDTH, height, margin = DEFAULT_MARGIN} = options;
-  const {radius = getDefaultRadius(graph.vertices.length, width)} = options;
+  const {maxWidth = MAX_WIDTH, height, margin = DEFAULT_MARGIN} = options;
+  const {radius = getDefaultRadius(graph.vertices.length, maxWidth)} = options;
   const sizes = graph.labels.map(label =>
     measureRoundNode(label, 2 * radius, getVertexTextSize(radius)),
   );
@@ -241,19 +244,19 @@ export function layoutGraph<V extends VertexId = number>(
     height: Math.max(2 * radius, ...sizes.map(size => size.height)),
   };
   // A small drawing has no width to spare: its notes go above and below.
-  const sideMargin = options.margin ?? (width < SMALL_WIDTH ? 6 : margin);
+  const sideMargin = options.margin ?? (maxWidth < SMALL_WIDTH ? 6 : margin);
   const paddingX = vertexSize.width + 2 * sideMargin;
   const paddingY = vertexSize.height + 2 * margin;
   const area = {
-    width: width - paddingX,
+    width: maxWidth - paddingX,
     height: height && height - paddingY,
     vertexSize,
   };
-  const points = computeCenters(graph, data.directed ?? false, area, options);
+  const points = computeCenters(graph, area, options);
   const extent = getBoundingBox(points);
   const frame = {
     ...ORIGIN,
-    width: Math.min(width, Math.ceil(extent.width + paddingX + 2 * margin)),
+    width: Math.min(maxWidth, Math.ceil(extent.width + paddingX + 2 * margin)),
     height: height ?? Math.ceil(extent.height + paddingY),
   };
   const dx = (frame.width - extent.width) / 2 - extent.x;
@@ -265,4 +268,24 @@ export function layoutGraph<V extends VertexId = number>(
     ]),
   );
   return {centers, radius, frame};
+}
+
+/** Is deterministic. Pass the result to `drawGraph` to keep positions between steps. */
+export function layoutGraph(
+  data: GraphData<number>,
+  options?: GraphLayoutOptions<number>,
+): GraphLayout;
+export function layoutGraph(
+  data: GraphData<string>,
+  options?: GraphLayoutOptions<string>,
+): GraphLayout;
+export function layoutGraph(
+  data: GraphData<VertexId>,
+  options?: GraphLayoutOptions<VertexId>,
+): GraphLayout;
+export function layoutGraph<V extends VertexId>(
+  data: GraphData<V>,
+  options: GraphLayoutOptions<V> = {},
+): GraphLayout {
+  return computeGraphLayout(normalizeGraph(data), options);
 }

@@ -1,8 +1,10 @@
-import {formatNodeText, getNodeValue} from '../common/nodes';
+import {formatCellValue} from '../../sequences/cells';
+import {getNodeValue} from '../common/nodes';
 import type {GraphData, GraphEdge, IndexPair, VertexId} from './types';
 
 export interface NormalizedGraph<V extends VertexId> {
   vertices: readonly V[];
+  directed: boolean;
   labels: string[];
   edges: GraphEdge<V>[];
   pairs: IndexPair[];
@@ -50,8 +52,9 @@ export function normalizeGraph<V extends VertexId>(
 
   return {
     vertices,
+    directed: graph.directed ?? false,
     labels: vertices.map(vertex =>
-      formatNodeText(getNodeValue(graph.labels, vertex, vertex) ?? vertex),
+      formatCellValue(getNodeValue(graph.labels, vertex, vertex) ?? vertex),
     ),
     edges,
     pairs: edges.map(({from, to}) => [getIndex(from), getIndex(to)]),

@@ -1,7 +1,9 @@
 import {
   getBezierPoint,
+  getBoundingBox,
   getCenter,
   getDistance,
+  inflateBox,
   type Box,
   type Point,
 } from '../../core';
@@ -13,14 +15,21 @@ import {
   getRouteCost,
   type Route,
 } from '../common/edges';
-import {getRadialPoint, sumBy, type Outline} from '../common/outline';
+import {
+  clampNumber,
+  getRadialPoint,
+  sumBy,
+  type Outline,
+} from '../common/outline';
 import {getPairKey} from './normalizeGraph';
 import type {IndexPair} from './types';
 
 const DETOUR_BENDS = [0, 10, 16, 22, 28, 36, 44, 54, 66, 80];
 const PARALLEL_SPACING = 18;
 const MIN_MIDPOINT_DISTANCE = 14;
-const START_ARROW_LENGTH = 16;
+const MIN_START_ARROW_LENGTH = 12;
+const MAX_START_ARROW_LENGTH = 20;
+const ARROWHEAD_HALF_WIDTH = 4;
 const UP = -Math.PI / 2;
 
 export interface RoutingRequest {
@@ -65,9 +74,46 @@ function getParallelBends(requests: readonly RoutingRequest[]): number[] {
   });
 }
 
+/** Longer arcs are steeper, so that arcs from one vertex leave it apart. */
+function getArcHeight(span: number): number {
+  return span * (0.2 + span / 2000);
+}
+
+/** With all vertices in a row, forward edges arch above it and backward edges below. */
+function getRowBends(
+  requests: readonly RoutingRequest[],
+  nodes: readonly Outline[],
+): number[] {
+  const centers = nodes.map(node => getCenter(node).x);
+  return requests.map(({pair: [from, to], directed}, index) => {
+    const dx = centers[to] - centers[from];
+    const skipsVertex = centers.some(
+      x => (x - centers[from]) * (x - centers[to]) < 0,
+    );
+    const isArc = skipsVertex || (directed && dx < 0);
+    const parallelCount = requests
+      .slice(0, index)
+      .filter(
+        ({pair}) =>
+          getPairKey(pair) === getPairKey([from, to]) &&
+          (!directed || pair[0] === from),
+      ).length;
+    return (
+      (isArc ? getArcHeight(Math.abs(dx)) : 0) +
+      PARALLEL_SPACING * parallelCount
+    );
+  });
+}
+
 function createStartArrow(node: Outline, angle: number): Route {
+  // The frame starts at x = 0, so `node.x` is the room on the left.
+  const length = clampNumber(
+    node.x - 0.5,
+    MIN_START_ARROW_LENGTH,
+    MAX_START_ARROW_LENGTH,
+  );
   return [
-    getRadialPoint(node, angle, START_ARROW_LENGTH),
+    getRadialPoint(node, angle, length),
     getRadialPoint(node, angle, TIP_GAP),
   ];
 }
@@ -80,9 +126,14 @@ export function routeEdges(
   startIndex?: number,
 ): Routing {
   const routes: Route[] = [];
+  const innerFrame = inflateBox(frame, -ARROWHEAD_HALF_WIDTH);
   const arcMidpoints: Point[] = [];
   const usedAngles = nodes.map((): number[] => []);
-  const parallelBends = getParallelBends(requests);
+  const isRow =
+    nodes.length > 2 && getBoundingBox(nodes.map(getCenter)).height < 1;
+  const baseBends = isRow
+    ? getRowBends(requests, nodes)
+    : getParallelBends(requests);
 
   function recordAngle(vertex: number, point: Point): void {
     usedAngles[vertex].push(getAngle(getCenter(nodes[vertex]), point));
@@ -107,7 +158,9 @@ export function routeEdges(
       const detour =
         Math.abs(height - baseBend) * (height < baseBend ? 1.1 : 1);
       return (
-        getRouteCost(candidate, foreignNodes, frame) + 2 * proximity + detour
+        getRouteCost(candidate, foreignNodes, innerFrame) +
+        2 * proximity +
+        detour
       );
     };
     const bends = DETOUR_BENDS.flatMap(detour => [
@@ -126,6 +179,7 @@ export function routeEdges(
   function routeOnFreeSide(
     vertex: number,
     preferredAngle: number,
+    limits: Box,
     createCandidate: (node: Outline, angle: number) => Route,
   ): Route {
     const foreignNodes = nodes.filter((_, index) => index !== vertex);
@@ -135,7 +189,7 @@ export function routeEdges(
         getRouteCost(
           createCandidate(nodes[vertex], angle),
           foreignNodes,
-          frame,
+          limits,
         ) +
         getCrowdingCost(angle, usedAngles[vertex]) +
         2 * Math.abs(Math.sin((angle - preferredAngle) / 2)) ** 0.5,
@@ -149,17 +203,21 @@ export function routeEdges(
   const isLoop = ({pair}: RoutingRequest): boolean => pair[0] === pair[1];
   requests.forEach((request, index) => {
     if (!isLoop(request)) {
-      routes[index] = routeBetween(request, parallelBends[index]);
+      routes[index] = routeBetween(request, baseBends[index]);
     }
   });
   const startRoute =
     startIndex === undefined
       ? undefined
-      : routeOnFreeSide(startIndex, Math.PI, createStartArrow);
+      : routeOnFreeSide(startIndex, Math.PI, frame, createStartArrow);
   requests.forEach((request, index) => {
     if (isLoop(request)) {
-      routes[index] = routeOnFreeSide(request.pair[0], UP, (node, angle) =>
-        createLoop(node, angle, request.directed ? TIP_GAP : 0),
+      routes[index] = routeOnFreeSide(
+        request.pair[0],
+        UP,
+        innerFrame,
+        (node, angle) =>
+          createLoop(node, angle, request.directed ? TIP_GAP : 0),
       );
     }
   });

@@ -25,6 +25,7 @@ const REFINEMENT_PASS_COUNT = 24;
 const MOVE_COUNT = 8;
 const MAX_EDGE_LENGTH = 105;
 const STRESS_COST = 20;
+const SNAP_DISTANCE = 5;
 
 interface DistanceConstraint {
   first: number;
@@ -144,6 +145,19 @@ function refinePoints(
   return points;
 }
 
+/** Makes nearly equal coordinates equal: a slightly tilted edge looks like a mistake. */
+function alignPoints(points: readonly Point[]): Point[] {
+  const aligned: Point[] = [];
+  for (const point of points) {
+    const snapCoordinate = (axis: keyof Point): number =>
+      (aligned.find(
+        other => Math.abs(other[axis] - point[axis]) < SNAP_DISTANCE,
+      ) ?? point)[axis];
+    aligned.push({x: snapCoordinate('x'), y: snapCoordinate('y')});
+  }
+  return aligned;
+}
+
 export function computeStressLayout(
   problem: LayoutProblem,
   area: Size,
@@ -166,6 +180,8 @@ export function computeStressLayout(
   starts.sort((first, second) => first.cost - second.cost);
   const refined = starts
     .slice(0, REFINED_START_COUNT)
-    .map(({points}) => refinePoints(problem, points, area, random));
+    .map(({points}) =>
+      alignPoints(refinePoints(problem, points, area, random)),
+    );
   return findCheapest(refined, points => getLayoutCost(problem, points));
 }

@@ -19,9 +19,7 @@ export interface GraphData<V extends VertexId = number> {
   /** The ids, or their count for 0, 1, …. Default: the ends of the edges. */
   vertices?: readonly V[] | number;
   /** An array is `[from, to]` or `[from, to, weight or label]`. */
-  edges: readonly (
-    GraphEdge<V> | readonly [V, V, NodeText?] | readonly NodeText[]
-  )[];
+  edges: readonly (GraphEdge<V> | readonly [V, V, NodeText?] | readonly V[])[];
   directed?: boolean;
   /** The text in each vertex. Default: its id. */
   labels?: PerNode<V, NodeText>;
@@ -36,7 +34,7 @@ export interface GraphLayoutOptions<V extends VertexId = number> {
   method?: 'stress' | 'circle' | 'layered' | 'bipartite' | 'line';
   direction?: 'right' | 'down';
   /** The most that the drawing may take. */
-  width?: number;
+  maxWidth?: number;
   /** The drawing's height. With it, the axes are scaled independently. */
   height?: number;
   radius?: number;

@@ -12,13 +12,12 @@ import {
   type Drawing,
   type Point,
 } from '../../core';
+import {formatCellValue, resolveCellStyle} from '../../sequences/cells';
 import {TIP_GAP} from '../common/edges';
 import {
   NODE_FONT,
   drawNode,
-  formatNodeText,
   getNodeValue,
-  resolveNodeStyle,
   type NodeText,
   type NodeTone,
   type PerNode,
@@ -38,7 +37,7 @@ export interface BucketOptions {
   labels?: readonly NodeText[];
   bucketTones?: PerNode<number, NodeTone>;
   tones?: (bucket: number, index: number) => NodeTone | false | undefined;
-  width?: number;
+  maxWidth?: number;
 }
 
 export interface BucketDrawing extends Drawing {
@@ -69,13 +68,13 @@ export function drawBuckets(
   chains: readonly (readonly NodeText[])[],
   options: BucketOptions = {},
 ): BucketDrawing {
-  const {width = MAX_WIDTH} = options;
+  const {maxWidth = MAX_WIDTH} = options;
   const labels = chains.map((_, bucket) =>
-    formatNodeText(options.labels?.[bucket] ?? bucket),
+    formatCellValue(options.labels?.[bucket] ?? bucket),
   );
-  const texts = chains.map(chain => chain.map(formatNodeText));
+  const texts = chains.map(chain => chain.map(formatCellValue));
   const chainWidth =
-    width - measureWidestText(labels, LABEL_FONT) - LABEL_GAP - CELL_SIZE;
+    maxWidth - measureWidestText(labels, LABEL_FONT) - LABEL_GAP - CELL_SIZE;
   const maxLength = Math.max(1, ...chains.map(chain => chain.length));
   const getPitch = ({textSize, padding, gap}: typeof ROOMY): number =>
     gap +
@@ -108,7 +107,7 @@ export function drawBuckets(
 
   const drawing = overlay(
     rows.map(({cell, nodes}, bucket) => {
-      const style = resolveNodeStyle(
+      const style = resolveCellStyle(
         getNodeValue(options.bucketTones, bucket, bucket),
       );
       const starts = [
@@ -133,7 +132,7 @@ export function drawBuckets(
             texts[bucket][index],
             node,
             textSize,
-            resolveNodeStyle(options.tones?.(bucket, index)),
+            resolveCellStyle(options.tones?.(bucket, index)),
           ),
         ]),
       ];

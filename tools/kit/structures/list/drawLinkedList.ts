@@ -15,6 +15,13 @@ import {
   type Point,
 } from '../../core';
 import {
+  assertIndex,
+  formatCellValue,
+  getBoxAt,
+  resolveCellStyle,
+} from '../../sequences/cells';
+import {removeAbsent} from '../../sequences/marks';
+import {
   findCheapest,
   getLineOptions,
   sortByEmphasis,
@@ -29,9 +36,7 @@ import {
 } from '../common/labels';
 import {
   NODE_FONT,
-  formatNodeText,
   getNodeValue,
-  resolveNodeStyle,
   type NodeStyle,
   type NodeText,
 } from '../common/nodes';
@@ -43,14 +48,14 @@ import {
   type ListGrid,
 } from './listGrid';
 import {resolveLinks} from './listLinks';
-import {drawListPointers, resolvePointers} from './listPointers';
+import {drawListPointers} from './listPointers';
 import {
   assignLanes,
   getFieldBox,
   getFieldPoint,
-  getLaneRow,
   getValueBox,
   routeListLink,
+  type Lane,
   type ListGeometry,
 } from './routeListLinks';
 import type {
@@ -96,25 +101,31 @@ function drawAnnotations(
   );
   const tipDistance = 2 + (notes.shapes.length > 0 ? NOTE_HEIGHT : 0);
   const pointers = indexes.flatMap(index =>
-    resolvePointers(options.pointers)
+    removeAbsent(options.pointers)
       .filter(pointer => (pointer.index ?? nullIndex) === index)
       .map(pointer => ({...pointer, tip: getPoint(index, tipDistance)})),
   );
   return overlay(
     notes,
-    drawListPointers(pointers, side, left, left + (options.width ?? MAX_WIDTH)),
+    drawListPointers(
+      pointers,
+      side,
+      left,
+      left + (options.maxWidth ?? MAX_WIDTH),
+    ),
   );
 }
 
 /** Stacks the rows: annotations, nodes, link lanes, then detached nodes. */
 function stackRows(
   grid: ListGrid,
-  laneOffsets: ListGeometry['laneOffsets'],
+  lanes: readonly Lane[],
   nullIndex: number,
   options: LinkedListOptions,
-): {boxes: Box[]; annotations: Drawing[]} {
+): {boxes: Box[]; rowBottoms: number[]; annotations: Drawing[]} {
   const {cells} = grid;
   const boxes: Box[] = [];
+  const rowBottoms: number[] = [];
   const annotations: Drawing[] = [];
   let y = 0;
 
@@ -146,11 +157,10 @@ function stackRows(
     const detached = indexes.filter(index => cells[index].column === undefined);
     addAnnotations(chained, 'top');
     addNodes(chained);
+    rowBottoms.push(y);
     y += Math.max(
       0,
-      ...[...laneOffsets].map(([link, offset]) =>
-        getLaneRow(link, cells) === row ? offset : 0,
-      ),
+      ...lanes.filter(lane => lane.row === row).map(({offset}) => offset),
     );
     if (detached.length > 0) {
       y += DETACHED_GAP;
@@ -159,7 +169,7 @@ function stackRows(
     }
     y += ROW_GAP;
   }
-  return {boxes, annotations};
+  return {boxes, rowBottoms, annotations};
 }
 
 function drawListNode(
@@ -249,18 +259,25 @@ export function drawLinkedList(
     circular,
     detached = [],
     nullLabel = 'null',
-    width = MAX_WIDTH,
+    maxWidth: width = MAX_WIDTH,
   } = options;
-  const texts = values.map(formatNodeText);
+  const texts = values.map(formatCellValue);
   const nullIndex = values.length;
   const chain = [...values.keys()].filter(index => !detached.includes(index));
   const links = resolveLinks(chain, nullIndex, options);
+  const pointers = removeAbsent(options.pointers);
+  for (const {index, label} of pointers) {
+    assertIndex(
+      `The index of pointer "${label}"`,
+      index ?? nullIndex,
+      0,
+      nullIndex,
+    );
+  }
   const showsNull =
     chain.length === 0 ||
     links.some(({to}) => to === nullIndex) ||
-    resolvePointers(options.pointers).some(
-      ({index}) => (index ?? nullIndex) === nullIndex,
-    );
+    pointers.some(({index}) => (index ?? nullIndex) === nullIndex);
   const grid = computeListGrid({
     texts,
     chain,
@@ -269,15 +286,20 @@ export function drawLinkedList(
     fieldCount: doubly ? 2 : 1,
     width,
   });
-  const laneOffsets = assignLanes(links, grid.cells);
-  const {boxes, annotations} = stackRows(grid, laneOffsets, nullIndex, options);
-  const geometry = {...grid, boxes, doubly, laneOffsets};
+  const lanes = assignLanes(links, grid.cells);
+  const {boxes, rowBottoms, annotations} = stackRows(
+    grid,
+    lanes,
+    nullIndex,
+    options,
+  );
+  const geometry = {...grid, boxes, rowBottoms, doubly, lanes};
   const drawing = overlay(
     texts.map((text, index) =>
       drawListNode(
         text,
         index,
-        resolveNodeStyle(getNodeValue(options.tones, index, index)),
+        resolveCellStyle(getNodeValue(options.tones, index, index)),
         links,
         geometry,
       ),
@@ -299,5 +321,5 @@ export function drawLinkedList(
     }),
     annotations,
   );
-  return {...drawing, getNodeBox: index => boxes[index]};
+  return {...drawing, getNodeBox: index => getBoxAt(boxes, index)};
 }

@@ -10,12 +10,11 @@ import {
   type Drawing,
   type Tone,
 } from '../../core';
+import {formatCellValue, resolveCellStyle} from '../../sequences/cells';
 import {TIP_GAP} from '../common/edges';
 import {
   NODE_FONT,
   drawNode,
-  formatNodeText,
-  resolveNodeStyle,
   type NodeText,
   type NodeTone,
 } from '../common/nodes';
@@ -37,7 +36,7 @@ export interface SkipListOptions {
   /** The link that leaves the cell. */
   linkTones?: (index: number, level: number) => Tone | false | undefined;
   headLabel?: string;
-  width?: number;
+  maxWidth?: number;
 }
 
 export interface SkipListDrawing extends Drawing {
@@ -50,14 +49,14 @@ export function drawSkipList(
   heights: readonly number[],
   options: SkipListOptions = {},
 ): SkipListDrawing {
-  const {path = [], headLabel = '−∞', width = MAX_WIDTH} = options;
+  const {path = [], headLabel = '−∞', maxWidth = MAX_WIDTH} = options;
   const indexes = [HEAD, ...values.keys()];
   const getText = (index: number): string =>
-    index === HEAD ? headLabel : formatNodeText(values[index]);
+    index === HEAD ? headLabel : formatCellValue(values[index]);
   const minCellWidth =
     measureWidestText(indexes.map(getText), {size: 11, font: NODE_FONT}) + 3;
   const pitch = clampNumber(
-    (width - LEVEL_LABEL_WIDTH - NULL_END_WIDTH) / indexes.length,
+    (maxWidth - LEVEL_LABEL_WIDTH - NULL_END_WIDTH) / indexes.length,
     minCellWidth + MIN_LINK_LENGTH,
     MAX_PITCH,
   );
@@ -100,7 +99,7 @@ export function drawSkipList(
         getText(index),
         box,
         13,
-        resolveNodeStyle(options.tones?.(index, level) || pathTone),
+        resolveCellStyle(options.tones?.(index, level) || pathTone),
       ),
     );
   }

@@ -12,7 +12,7 @@ const DENSITIES = [
   {textSize: 14, minValueWidth: 32, padding: 12, fieldWidth: 13, gap: 24},
   {textSize: 13, minValueWidth: 28, padding: 10, fieldWidth: 11, gap: 18},
   {textSize: 12, minValueWidth: 24, padding: 8, fieldWidth: 10, gap: 15},
-  {textSize: 12, minValueWidth: 20, padding: 5, fieldWidth: 9, gap: 12.5},
+  {textSize: 11, minValueWidth: 20, padding: 5, fieldWidth: 9, gap: 13},
 ];
 const WRAPPED_DENSITY_INDEX = 1;
 

@@ -1,3 +1,5 @@
+import {assertIndex} from '../../sequences/cells';
+import {removeAbsent} from '../../sequences/marks';
 import {resolveEdgeStyle, type EdgeStyle} from '../common/edges';
 import type {LinkedListOptions, ResolvedLink} from './types';
 
@@ -41,7 +43,7 @@ export function resolveLinks(
   options: LinkedListOptions,
 ): ResolvedLink[] {
   const links = createDefaultLinks(chain, nullIndex, options);
-  for (const link of options.links ?? []) {
+  for (const link of removeAbsent(options.links)) {
     const {from, field, state} = link;
     const to = link.to ?? nullIndex;
     // Links are too short for a thick arrowhead.
@@ -66,13 +68,9 @@ export function resolveLinks(
       });
     }
   }
-  const invalid = links.find(
-    ({from, to}) => from < 0 || from >= nullIndex || to < 0 || to > nullIndex,
-  );
-  if (invalid) {
-    throw new RangeError(
-      `The link from ${invalid.from} to ${invalid.to} is outside the ${nullIndex} values.`,
-    );
+  for (const {from, to} of links) {
+    assertIndex('`from` of a link', from, 0, nullIndex - 1);
+    assertIndex('`to` of a link', to, 0, nullIndex);
   }
   return links;
 }

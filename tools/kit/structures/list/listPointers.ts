@@ -10,21 +10,11 @@ import {
   type Point,
 } from '../../core';
 import {clampNumber} from '../common/outline';
-import type {LinkedListOptions, ListPointer} from './types';
+import type {ListPointer} from './types';
 
 const ARROW_LENGTH = 14;
 const LABEL_PITCH = 15.5;
 const LABEL_FONT = {size: 12, font: 'semibold'} as const;
-
-export function resolvePointers(
-  pointers: LinkedListOptions['pointers'] = {},
-): readonly ListPointer[] {
-  return Array.isArray(pointers)
-    ? pointers
-    : Object.entries(pointers).flatMap(([label, index]) =>
-        index === undefined ? [] : [{label, index}],
-      );
-}
 
 /** Draws named arrows to each `tip`. Names that would collide are stacked outward. */
 export function drawListPointers(

@@ -1,7 +1,8 @@
 import {getCenter, type Box, type Point} from '../../core';
+import {removeAbsent} from '../../sequences/marks';
 import {TIP_GAP} from '../common/edges';
 import {clampNumber} from '../common/outline';
-import type {GridCell, ListGrid} from './listGrid';
+import {GUTTER_WIDTH, type GridCell, type ListGrid} from './listGrid';
 import type {ListField, ResolvedLink} from './types';
 
 const FIRST_LANE_OFFSET = 15;
@@ -12,69 +13,98 @@ const GUTTER_LANE_COUNT = 3;
 /** Separates the two directions of a doubly linked list. */
 const FIELD_SHIFT = 6;
 
+/** A horizontal part of `link`, `offset` below the nodes of `row`. */
+export interface Lane {
+  link: ResolvedLink;
+  row: number;
+  offset: number;
+}
+
 export interface ListGeometry extends ListGrid {
   boxes: readonly Box[];
+  rowBottoms: readonly number[];
   doubly: boolean;
-  laneOffsets: ReadonlyMap<ResolvedLink, number>;
+  lanes: readonly Lane[];
 }
 
 function isDirect(
   {from, to, field}: ResolvedLink,
   cells: readonly GridCell[],
 ): boolean {
-  const {row, column} = cells[from];
-  return (
-    column === undefined ||
-    cells[to].column === undefined ||
-    (cells[to].row === row &&
-      cells[to].column === column + (field === 'next' ? 1 : -1))
-  );
+  const source = cells[from];
+  const target = cells[to];
+  if (source.row !== target.row) {
+    return false;
+  }
+  if (source.column === undefined || target.column === undefined) {
+    return Math.abs(target.x - source.x) < source.width;
+  }
+  return target.column === source.column + (field === 'next' ? 1 : -1);
 }
 
-/** Returns the row under which the horizontal part of `link` runs. */
-export function getLaneRow(
-  {from, to, field}: ResolvedLink,
+/** A link between rows has a lane under each end that does not face the gutter. */
+function listLaneRanges(
+  link: ResolvedLink,
   cells: readonly GridCell[],
-): number {
-  return field === 'prev' && cells[from].column === 0
-    ? cells[to].row
-    : cells[from].row;
+): {row: number; start: number; end: number}[] {
+  const source = cells[link.from];
+  const target = cells[link.to];
+  const exitX = source.x + (link.field === 'next' ? source.width : 0);
+  const entryX = target.x + target.width / 2;
+  if (source.row === target.row) {
+    return [
+      {
+        row: source.row,
+        start: Math.min(exitX, entryX),
+        end: Math.max(exitX, entryX),
+      },
+    ];
+  }
+  return removeAbsent([
+    (link.field === 'next' || source.column !== 0) && {
+      row: source.row,
+      start: -GUTTER_WIDTH,
+      end: exitX,
+    },
+    (link.field === 'prev' || target.column !== 0) && {
+      row: target.row,
+      start: -GUTTER_WIDTH,
+      end: entryX,
+    },
+  ]);
 }
 
-/** Gives each link that cannot be straight a distance below its row, short links first. */
+/** Gives lanes to the links that cannot be straight. Short ones run nearest to the row. */
 export function assignLanes(
   links: readonly ResolvedLink[],
   cells: readonly GridCell[],
-): Map<ResolvedLink, number> {
-  const getRange = (link: ResolvedLink): [number, number] => {
-    const [first, second] = [link.from, link.to].map(index =>
-      cells[index].row === getLaneRow(link, cells) ? cells[index].x : -1,
-    );
-    return [Math.min(first, second), Math.max(first, second)];
-  };
-  const laneLinks = links
+): Lane[] {
+  const lanes = links
     .filter(link => !isDirect(link, cells))
-    .map(link => ({link, range: getRange(link)}))
+    .flatMap(link =>
+      listLaneRanges(link, cells).map(range => ({
+        ...range,
+        link,
+        offset: FIRST_LANE_OFFSET,
+      })),
+    )
     .sort(
-      (first, second) =>
-        first.range[1] - first.range[0] - (second.range[1] - second.range[0]) ||
-        Number(first.link.field === 'next') -
-          Number(second.link.field === 'next'),
+      (first, second) => first.end - first.start - (second.end - second.start),
     );
-  const spacing = laneLinks.some(({link}) => link.style.label !== undefined)
-    ? LABELED_LANE_SPACING
-    : LANE_SPACING;
-  const offsets = new Map<ResolvedLink, number>();
-  for (const {link, range} of laneLinks) {
-    const occupied = laneLinks
+  const hasLabels = lanes.some(({link}) => link.style.label !== undefined);
+  const spacing = hasLabels ? LABELED_LANE_SPACING : LANE_SPACING;
+  lanes.forEach((lane, index) => {
+    const overlapping = lanes
+      .slice(0, index)
       .filter(
-        other => getLaneRow(other.link, cells) === getLaneRow(link, cells),
-      )
-      .filter(other => other.range[0] < range[1] && range[0] < other.range[1])
-      .map(other => (offsets.get(other.link) ?? -Infinity) + spacing);
-    offsets.set(link, Math.max(FIRST_LANE_OFFSET, ...occupied));
-  }
-  return offsets;
+        ({row, start, end}) =>
+          row === lane.row && start <= lane.end && lane.start <= end,
+      );
+    while (overlapping.some(({offset}) => offset === lane.offset)) {
+      lane.offset += spacing;
+    }
+  });
+  return lanes;
 }
 
 export function getFieldBox(
@@ -125,10 +155,12 @@ export function routeListLink(
   const start = getFieldPoint(from, field, geometry);
   const sideY = getFieldPoint(to, field, geometry).y;
   const valueX = getCenter(getValueBox(to, geometry)).x;
-  const bottomEntry = {x: valueX, y: target.y + target.height + TIP_GAP};
-  const laneOffset = geometry.laneOffsets.get(link);
+  const getEntryY = (approachY: number): number =>
+    approachY < target.y
+      ? target.y - TIP_GAP
+      : target.y + target.height + TIP_GAP;
 
-  if (laneOffset === undefined) {
+  if (isDirect(link, cells)) {
     if (target.y === boxes[from].y) {
       return [
         start,
@@ -142,15 +174,19 @@ export function routeListLink(
       ];
     }
     const x = clampNumber(start.x, valueX - FIELD_SHIFT, valueX + FIELD_SHIFT);
-    return [
-      start,
-      {x, y: target.y > start.y ? target.y - TIP_GAP : bottomEntry.y},
-    ];
+    return [start, {x, y: getEntryY(start.y)}];
   }
 
-  const sourceLaneY = boxes[from].y + boxes[from].height + laneOffset;
-  const targetLaneY = target.y + target.height + laneOffset;
-  const entryFromLane = [{x: valueX, y: targetLaneY}, bottomEntry];
+  const [sourceLaneY, targetLaneY] = [from, to].map(index => {
+    const lane = geometry.lanes.find(
+      other => other.link === link && other.row === cells[index].row,
+    );
+    return geometry.rowBottoms[cells[index].row] + (lane?.offset ?? 0);
+  });
+  const entryFromLane = [
+    {x: valueX, y: targetLaneY},
+    {x: valueX, y: getEntryY(targetLaneY)},
+  ];
   if (cells[from].row === cells[to].row) {
     return [start, {x: start.x, y: sourceLaneY}, ...entryFromLane];
   }

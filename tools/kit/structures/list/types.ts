@@ -1,4 +1,5 @@
 import type {Box, Drawing, Tone} from '../../core';
+import type {OptionalList} from '../../sequences/marks';
 import type {EdgeStyle} from '../common/edges';
 import type {NodeNote, NodeTone, PerNode} from '../common/nodes';
 
@@ -33,17 +34,15 @@ export interface LinkedListOptions {
   circular?: boolean;
   tones?: PerNode<number, NodeTone>;
   notes?: PerNode<number, NodeNote>;
-  pointers?:
-    | Readonly<Record<string, number | null | undefined>>
-    | readonly ListPointer[];
+  pointers?: OptionalList<ListPointer>;
   /** Replaces the successors of these nodes. */
   next?: Readonly<Record<number, number | null | undefined>>;
   /** Nodes that stand below the list, outside its default links. */
   detached?: readonly number[];
   /** Restyles the link between the same nodes, or adds one. */
-  links?: readonly ListLink[];
+  links?: OptionalList<ListLink>;
   nullLabel?: string;
-  width?: number;
+  maxWidth?: number;
 }
 
 export interface LinkedListDrawing extends Drawing {

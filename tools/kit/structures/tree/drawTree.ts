@@ -11,6 +11,8 @@ import {
   type Box,
   type Drawing,
 } from '../../core';
+import {formatCellValue} from '../../sequences/cells';
+import {removeAbsent} from '../../sequences/marks';
 import {drawRoute, sortByEmphasis} from '../common/edges';
 import {
   drawPlacedLabels,
@@ -19,14 +21,9 @@ import {
   requestEdgeLabel,
   requestNote,
 } from '../common/labels';
-import {formatNodeText, type NodeText} from '../common/nodes';
-import {
-  EDGE_LABEL_SIZE,
-  NOTE_SIZE,
-  layoutTree,
-  type PlacedNode,
-  type TreeLayout,
-} from './layoutTree';
+import {type NodeText} from '../common/nodes';
+import {layoutTree, type PlacedNode, type TreeLayout} from './layoutTree';
+import {EDGE_LABEL_SIZE, NOTE_SIZE} from './measureSubtree';
 import {resolveTree} from './resolveTree';
 import {
   createLeafLinks,
@@ -138,17 +135,17 @@ function drawRoots<Node>(
   roots: readonly Node[],
   options: TreeOptions<Node>,
 ): TreeDrawing<Node> {
-  const {width = MAX_WIDTH, emptyLabel = 'puste drzewo'} = options;
+  const {maxWidth = MAX_WIDTH, emptyLabel = 'puste drzewo'} = options;
   const isRightward = options.direction === 'right';
   const resolvedRoots = roots.map(root => resolveTree(root, options));
-  const levelNotes = (options.levelNotes ?? []).map(formatNodeText);
+  const levelNotes = (options.levelNotes ?? []).map(formatCellValue);
   const levelNoteWidth =
     levelNotes.length === 0 || isRightward
       ? 0
       : LEVEL_NOTE_GAP + measureWidestText(levelNotes, {size: LEVEL_NOTE_SIZE});
   const ringGap = resolvedRoots.some(hasColors) ? HIGHLIGHT_RING_GAP : 0;
-  const treeWidth = width - levelNoteWidth - 2 * ringGap;
-  const layout = layoutTree(resolvedRoots, {...options, width: treeWidth});
+  const treeWidth = maxWidth - levelNoteWidth - 2 * ringGap;
+  const layout = layoutTree(resolvedRoots, {...options, maxWidth: treeWidth});
   const {nodes, size, textSize} = layout;
   const spareWidth =
     levelNoteWidth > 0 ? 0 : Math.max(0, treeWidth - size.width);
@@ -163,7 +160,7 @@ function drawRoots<Node>(
     ...createParentEdges(nodes, options),
     ...(options.leafLinks ? createLeafLinks(nodes) : []),
   ];
-  for (const link of options.links ?? []) {
+  for (const link of removeAbsent(options.links)) {
     const ends = {
       from: findNode(nodes, link.from).outline,
       to: findNode(nodes, link.to).outline,

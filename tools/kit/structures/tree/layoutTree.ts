@@ -1,20 +1,17 @@
-import type {Size} from '../../core';
-import {NOTE_GAP, getNoteText, measureLabel} from '../common/labels';
-import {formatNodeText} from '../common/nodes';
+import {MIN_TEXT_SIZE, type Size} from '../../core';
+import {NOTE_GAP} from '../common/labels';
 import {sumBy, type Outline} from '../common/outline';
+import {uniteIntervals} from './contours';
 import {
-  mergeContours,
-  packContours,
-  shiftInterval,
-  uniteIntervals,
-  type Contour,
-  type Interval,
-} from './contours';
-import {getCornerRadius, measureTreeNode, type Density} from './treeNodes';
-import type {ResolvedNode, TreeOptions} from './types';
-
-export const NOTE_SIZE = 11;
-export const EDGE_LABEL_SIZE = 12;
+  measureEdgeLabel,
+  measureSubtree,
+  orientSize,
+  type Settings,
+  type Subtree,
+  type TreeLayoutOptions,
+} from './measureSubtree';
+import {getCornerRadius, type Density} from './treeNodes';
+import type {ResolvedNode} from './types';
 
 /** From roomy to tight. The first one that fits the width is used. */
 const DENSITIES: readonly Density[] = [
@@ -29,34 +26,11 @@ const DENSITIES: readonly Density[] = [
   {nodeSize: 18.5, textSize: 11, gap: 1.5, padding: 3},
 ];
 
-/** Below this size, large nodes matter more than columns in key order. */
-const MIN_ORDERED_NODE_SIZE = 26;
-const LEAF_LINK_LENGTH = 13;
-const EDGE_LABEL_ROOM = 14;
-
-export type TreeLayoutOptions = Pick<
-  TreeOptions<unknown>,
-  'direction' | 'nodeSize' | 'noteWidth' | 'levelGap' | 'leafLinks' | 'arrows'
-> & {width: number};
-
-interface Settings extends TreeLayoutOptions {
-  density: Density;
-  /** Keeps each side of a binary node wholly on that side of it. */
-  isOrdered: boolean;
-}
-
-/** Sizes are as if the tree grew downward: `width` runs along a level. */
-interface Subtree {
-  node: ResolvedNode;
-  size: Size;
-  noteSize: Size;
-  /** -1 before the node on its level, 1 after it, 0 under a leaf. */
-  noteSide: number;
-  contour: Contour;
-  /** The range of the centers of all its nodes. */
-  span: Interval;
-  children: {subtree: Subtree; offset: number; slot: number}[];
-}
+/** Below this gap, room matters more than columns in key order. */
+const MIN_ORDERED_GAP = 5;
+const EDGE_LABEL_ROOM = 20;
+const MIN_EDGE_SLOPE = 0.15;
+const MIN_FAN_SLOPE = 0.3;
 
 export interface PlacedNode {
   node: ResolvedNode;
@@ -74,114 +48,6 @@ export interface TreeLayout {
   /** Includes the room reserved for notes. */
   size: Size;
   textSize: number;
-}
-
-function orientSize(size: Size, {direction}: TreeLayoutOptions): Size {
-  return direction === 'right'
-    ? {width: size.height, height: size.width}
-    : size;
-}
-
-function measureEdgeLabel(node: ResolvedNode, settings: Settings): Size {
-  return orientSize(
-    measureLabel(formatNodeText(node.edge.label ?? ''), EDGE_LABEL_SIZE),
-    settings,
-  );
-}
-
-function measureNote(node: ResolvedNode, settings: Settings): Size {
-  const {noteWidth = 0} = settings;
-  const isReserved = noteWidth > 0 && node.shape !== 'null';
-  const {width, height} = measureLabel(
-    getNoteText(node.note) || (isReserved ? ' ' : ''),
-    NOTE_SIZE,
-  );
-  return orientSize(
-    {width: isReserved ? Math.max(width, noteWidth) : width, height},
-    settings,
-  );
-}
-
-function getChildOffsets(
-  node: ResolvedNode,
-  subtrees: readonly Subtree[],
-  settings: Settings,
-): number[] {
-  const {density, isOrdered, leafLinks} = settings;
-  const gap = leafLinks ? Math.max(density.gap, LEAF_LINK_LENGTH) : density.gap;
-  const offsets = packContours(
-    subtrees.map(({contour}) => contour),
-    gap,
-  );
-  if (node.children.length !== 2) {
-    return offsets;
-  }
-  const minOffset = (density.nodeSize + density.gap) / 2;
-  return subtrees.map(({node: child, span}, index) => {
-    const isLeft = child === node.children[0];
-    const orderedOffset = isOrdered
-      ? (isLeft ? span.end : -span.start) + minOffset / 2
-      : 0;
-    return (
-      (isLeft ? -1 : 1) *
-      Math.max(Math.abs(offsets[index]), minOffset, orderedOffset)
-    );
-  });
-}
-
-function measureSubtree(
-  node: ResolvedNode,
-  outerSide: number,
-  settings: Settings,
-): Subtree {
-  const slots = node.children.flatMap((child, slot) =>
-    child ? [{child, slot}] : [],
-  );
-  const subtrees = slots.map(({child, slot}) =>
-    measureSubtree(
-      child,
-      slot < (node.children.length - 1) / 2 ? -1 : 1,
-      settings,
-    ),
-  );
-  const offsets = getChildOffsets(node, subtrees, settings);
-  const size = orientSize(measureTreeNode(node, settings.density), settings);
-  const noteSize = measureNote(node, settings);
-  const noteSide = subtrees.length === 0 ? 0 : outerSide;
-  const halfWidth =
-    Math.max(
-      size.width,
-      1.25 * measureEdgeLabel(node, settings).width,
-      noteSide === 0 ? noteSize.width : 0,
-    ) / 2;
-  const getExtent = (side: number): number =>
-    side === noteSide && noteSize.width > 0
-      ? Math.max(halfWidth, size.width / 2 + NOTE_GAP + noteSize.width)
-      : halfWidth;
-  const interval = {start: -getExtent(-1), end: getExtent(1)};
-  // A triangle reaches into the next level.
-  const below = node.shape.endsWith('subtree')
-    ? [interval]
-    : mergeContours(
-        subtrees.map(({contour}) => contour),
-        offsets,
-      );
-  return {
-    node,
-    size,
-    noteSize,
-    noteSide,
-    contour: [interval, ...below],
-    span: uniteIntervals([
-      {start: 0, end: 0},
-      ...subtrees.map(({span}, index) => shiftInterval(span, offsets[index])),
-    ]),
-    children: subtrees.map((subtree, index) => ({
-      subtree,
-      offset: offsets[index],
-      slot: slots[index].slot,
-    })),
-  };
 }
 
 function listLevels(subtrees: readonly Subtree[]): (readonly Subtree[])[] {
@@ -206,8 +72,8 @@ function getLevelStarts(
     const gaps = level.flatMap(({node, children}) =>
       children.map(({subtree, offset}) => {
         const labelHeight = measureEdgeLabel(subtree.node, settings).height;
-        const slope =
-          node.shape === 'circle' && children.length <= 2 ? 0.15 : 0.27;
+        const isBinaryCircle = node.shape === 'circle' && children.length <= 2;
+        const slope = isBinaryCircle ? MIN_EDGE_SLOPE : MIN_FAN_SLOPE;
         const gap = Math.max(baseGap, slope * Math.abs(offset));
         return labelHeight > 0
           ? Math.max(gap + EDGE_LABEL_ROOM / 2, labelHeight + EDGE_LABEL_ROOM)
@@ -293,32 +159,40 @@ function isBinary(node: ResolvedNode | null): boolean {
   );
 }
 
-/** Returns the roomiest layout that fits `options.width`, or else the tightest one. */
+function limitNodeSize(density: Density, nodeSize = Infinity): Density {
+  const textSize = Math.max(MIN_TEXT_SIZE, Math.floor(nodeSize / 2));
+  return {
+    ...density,
+    nodeSize: Math.min(density.nodeSize, nodeSize),
+    textSize: Math.min(density.textSize, textSize),
+  };
+}
+
+/** Returns the roomiest layout that fits `options.maxWidth`, or else the tightest one. */
 export function layoutTree(
   roots: readonly ResolvedNode[],
   options: TreeLayoutOptions,
 ): TreeLayout {
   const canBeOrdered = roots.every(isBinary);
-  const densities = DENSITIES.filter(
-    ({nodeSize}) => nodeSize <= (options.nodeSize ?? Infinity),
+  const densities = DENSITIES.map(density =>
+    limitNodeSize(density, options.nodeSize),
   );
   for (const density of densities) {
     const orderings = [
       ...(canBeOrdered ? [true] : []),
-      ...(canBeOrdered && density.nodeSize >= MIN_ORDERED_NODE_SIZE
-        ? []
-        : [false]),
+      ...(canBeOrdered && density.gap >= MIN_ORDERED_GAP ? [] : [false]),
     ];
     for (const isOrdered of orderings) {
       const layout = computeLayout(roots, {...options, density, isOrdered});
-      if (layout.size.width <= options.width) {
+      if (layout.size.width <= options.maxWidth) {
         return layout;
       }
     }
   }
   return computeLayout(roots, {
     ...options,
-    density: DENSITIES[DENSITIES.length - 1],
+    density: densities[densities.length - 1],
     isOrdered: false,
+    ignoresSideNotes: true,
   });
 }

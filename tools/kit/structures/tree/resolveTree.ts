@@ -1,11 +1,6 @@
+import {formatCellValue, resolveCellStyle} from '../../sequences/cells';
 import {resolveEdgeStyle} from '../common/edges';
-import {
-  formatNodeText,
-  getNodeValue,
-  resolveNodeStyle,
-  type NodeText,
-  type PerNode,
-} from '../common/nodes';
+import {getNodeValue, type NodeText, type PerNode} from '../common/nodes';
 import type {ResolvedNode, TreeData, TreeLabel, TreeOptions} from './types';
 
 function isNodeText(value: unknown): value is NodeText {
@@ -72,9 +67,9 @@ export function resolveTree<Node>(
   return {
     source: node,
     id,
-    texts: keys.length === 0 ? [''] : keys.map(formatNodeText),
+    texts: keys.length === 0 ? [''] : keys.map(formatCellValue),
     shape: isNodeText(label) ? shape : 'keys',
-    style: resolveNodeStyle(getOption(options.tones) ?? data.tone),
+    style: resolveCellStyle(getOption(options.tones) ?? data.tone),
     keyTones: keys.map(
       (key, index) => options.keyTones?.(key, node, index) || undefined,
     ),

@@ -9,6 +9,7 @@ import {
   type Box,
   type Point,
 } from '../../core';
+import {intersectsOutlines} from '../../core/outlines';
 import {
   TIP_GAP,
   createLoop,
@@ -20,15 +21,11 @@ import {
   type Route,
 } from '../common/edges';
 import type {LabeledEdge} from '../common/labels';
-import {
-  getOutlinePoint,
-  intersectsPolyline,
-  sumBy,
-  type Outline,
-} from '../common/outline';
-import type {PlacedNode, TreeLayoutOptions} from './layoutTree';
+import {getOutlinePoint, sumBy, type Outline} from '../common/outline';
+import type {PlacedNode} from './layoutTree';
+import type {TreeLayoutOptions} from './measureSubtree';
 
-const LINK_BENDS = [0, 8, 14, 20, 26, 34, 42, 52, 64, 80];
+const LINK_BENDS = [0, 8, 14, 20, 26, 34, 42, 52, 64, 80, 100];
 const ARROW_HEADS = {
   'to-children': 'end',
   'to-parent': 'start',
@@ -157,7 +154,9 @@ export function createLink(
         {...getBezierPoint(route, ratio), width: 0, height: 0},
         4,
       );
-      return sumBy(edges, ({line}) => Number(intersectsPolyline(probe, line)));
+      return sumBy(edges, ({line}) =>
+        Number(intersectsOutlines(probe, [line])),
+      );
     });
     return (
       getRouteCost(route, foreignNodes, frame) +

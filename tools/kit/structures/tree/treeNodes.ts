@@ -7,7 +7,6 @@ import {
   getCenter,
   getToneColors,
   isHighlightTone,
-  measureWidestText,
   offsetPoint,
   overlay,
   type Drawing,
@@ -17,8 +16,8 @@ import {
   NODE_FONT,
   drawNode,
   drawOutline,
+  measureNodeText,
   measureRoundNode,
-  measureTextBlock,
 } from '../common/nodes';
 import {inflateOutline, type Outline} from '../common/outline';
 import type {ResolvedNode} from './types';
@@ -44,8 +43,7 @@ export function measureTreeNode(
   {shape, texts}: ResolvedNode,
   {nodeSize, textSize, padding}: Density,
 ): Size {
-  const font = {size: textSize, font: NODE_FONT} as const;
-  const block = measureTextBlock(texts[0], font);
+  const block = measureNodeText(texts[0], textSize);
   const boxHeight = Math.max(nodeSize - 4, block.height + 8);
   switch (shape) {
     case 'circle':
@@ -55,11 +53,16 @@ export function measureTreeNode(
       return {
         width:
           texts.length *
-          Math.max(nodeSize - 4, measureWidestText(texts, font) + padding),
+          Math.max(
+            nodeSize - 4,
+            ...texts.map(
+              text => measureNodeText(text, textSize).width + padding,
+            ),
+          ),
         height: boxHeight,
       };
     case 'text':
-      return {width: block.width + 4, height: block.height + 4};
+      return {width: block.width + padding, height: block.height + 4};
     case 'subtree':
     case 'tall-subtree':
       return {
@@ -152,10 +155,10 @@ export function drawTreeNode(
     case 'tall-subtree':
       return drawSubtree(node, outline, size);
     case 'text':
-      return drawText(texts[0], getCenter(outline), {
-        size,
-        font: NODE_FONT,
+      return drawNode(texts[0], outline, size, {
         tone: style.tone,
+        fill: 'none',
+        stroke: 'none',
       });
     case 'null':
       return drawOutline(outline, RED_BLACK_STYLES.black);

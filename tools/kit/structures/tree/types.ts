@@ -1,4 +1,5 @@
 import type {Box, Drawing, Point, Tone} from '../../core';
+import type {OptionalList} from '../../sequences/marks';
 import type {EdgeStyle, EdgeStyleInput} from '../common/edges';
 import type {
   NodeNote,
@@ -59,7 +60,7 @@ export interface TreeOptions<Node> {
     node: Node,
     index: number,
   ) => Tone | false | undefined;
-  links?: readonly TreeLink<Node>[];
+  links?: OptionalList<TreeLink<Node>>;
   arrows?: 'to-children' | 'to-parent' | 'none';
   /** Draws an arrow from each leaf to the next. */
   leafLinks?: boolean;
@@ -71,7 +72,7 @@ export interface TreeOptions<Node> {
   noteWidth?: number;
   direction?: 'down' | 'right';
   /** The most that the drawing may take. */
-  width?: number;
+  maxWidth?: number;
   /** The largest diameter of a node. */
   nodeSize?: number;
   levelGap?: number;
