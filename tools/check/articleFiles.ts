@@ -15,7 +15,8 @@ export function getArticleFile(article: ArticleDirectory): string {
 
 /** Returns an empty string when article.md does not exist. */
 export function readArticleFile(article: ArticleDirectory): string {
-  return readFileIfPresent(getArticleFile(article))?.toString() ?? '';
+  const contents = readFileIfPresent(getArticleFile(article)) ?? '';
+  return contents.toString().replace(/\r\n?/g, '\n');
 }
 
 export function listModules(article: ArticleDirectory): string[] {

@@ -65,6 +65,20 @@ test('a misspelled comment is reported once for all programs', () => {
   expectFault('Tablca (main.c:1 +1)');
 });
 
+test('a misspelled step of the example is reported', () => {
+  content.writeArticle('first', {
+    'example.ts': `import {defineExplorer} from '@player';
+import {pair} from './figures';
+export default defineExplorer({
+  title: 'Para liczb',
+  fields: {},
+  run: () => ({state: 0, message: 'Poruwnujemy liczby.'}),
+  draw: () => pair,
+});`,
+  });
+  expectFault('Poruwnujemy (example.ts:6)');
+});
+
 test('a clipped label is reported', () => {
   content.writeArticle('first', {
     'figures.ts': `import {drawText} from '@kit';
@@ -146,4 +160,15 @@ test('a BOM, CRLF and decomposed letters do not change the result', () => {
     'article.md': `\uFEFF${ARTICLE.replaceAll('\n', '\r\n').normalize('NFD')}`,
   });
   expect(content.runCheck('first', '--no-lint')).toEqual(PASS);
+});
+
+test('CR line ends and trailing spaces do not change the result', () => {
+  content.writeEditedArticle('first', /\n/g, ' \r');
+  expect(content.runCheck('first', '--no-lint')).toEqual(PASS);
+});
+
+test('an encoding other than UTF-8 is reported', () => {
+  const article = content.writeArticle('first');
+  fs.writeFileSync(path.join(article.path, 'article.md'), ARTICLE, 'utf16le');
+  expectFault('article.md:1: The file is not valid UTF-8.');
 });

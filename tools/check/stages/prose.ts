@@ -43,7 +43,7 @@ export function checkLength(article: ArticleDirectory): Finding[] {
 function listLongSentences(article: ArticleDirectory): string[] {
   const sentences = readProse(article)
     .normalize()
-    .split(/[.?!](?:\s|$)|\n\r?\n/)
+    .split(/[.?!](?:\s|$)|\n\n/)
     .map(sentence => sentence.trim().split(/\s+/))
     .filter(tokens => tokens.length >= MIN_SENTENCE_LENGTH)
     .map(tokens => tokens.join(' '));

@@ -3,9 +3,10 @@ import {type ParsedYaml, parseYaml} from './parseYaml';
 
 const MAX_SUMMARY_LENGTH = 160;
 const MAX_COST_COUNT = 4;
+const REPLACEMENT_CHARACTER = '\uFFFD';
 
 // The opening --- is also YAML's document marker, so keeping it keeps the lines.
-const FRONT_MATTER = /^(---\n.*?\n)--- *(?:\n|$)/s;
+const FRONT_MATTER = /^(--- *\n.*?\n)--- *(?:\n|$)/s;
 
 /** YAML reads an alias such as 2048, or the cost 1, as a number. */
 const scalarSchema = z.preprocess(
@@ -43,24 +44,28 @@ export interface ArticleSource {
   firstLine: number;
 }
 
+function createFaultySource(message: string, markdown: string): ArticleSource {
+  return {
+    frontMatter: {value: null, faults: [{line: 1, message}], getLine: () => 1},
+    markdown,
+    firstLine: 1,
+  };
+}
+
 export function parseArticleSource(contents: string): ArticleSource {
+  if (contents.includes(REPLACEMENT_CHARACTER)) {
+    return createFaultySource('The file is not valid UTF-8.', '');
+  }
   const source = contents
     .replace(/^\uFEFF/, '')
-    .replaceAll('\r\n', '\n')
+    .replace(/\r\n?/g, '\n')
     .normalize('NFC');
   const match = FRONT_MATTER.exec(source);
   if (!match) {
-    const message =
-      'The file must start with front matter between two --- lines.';
-    return {
-      frontMatter: {
-        value: null,
-        faults: [{line: 1, message}],
-        getLine: () => 1,
-      },
-      markdown: source,
-      firstLine: 1,
-    };
+    return createFaultySource(
+      'The file must start with front matter between two --- lines.',
+      source,
+    );
   }
   const [header, yaml] = match;
   return {
