@@ -73,7 +73,7 @@ const longPath = random.array<Edge>(1999, v => [v, v + 1, 1e9]);
 
 export default defineCases({
   input:
-    'Liczba wierzchołków $n \\ge 1$, liczba krawędzi $m$ i źródło $s$. Potem $m$ trójek $u$, $v$, $w$: krawędź z $u$ do $v$ o całkowitej wadze $w \\ge 0$. Wierzchołki mają numery od $0$ do $n - 1$.',
+    'Liczba wierzchołków $n \\ge 1$, liczba krawędzi $m$ i źródło $s$. Potem $m$ trójek $u$, $v$, $w$: krawędź z $u$ do $v$ o wadze $w$, która jest liczbą całkowitą od $0$ do $10^9$. Wierzchołki mają numery od $0$ do $n - 1$.',
   output:
     'W pierwszym wierszu odległości od $s$ do kolejnych wierzchołków, `INF` dla nieosiągalnych. W drugim wierzchołki jednej z najkrótszych ścieżek z $s$ do $n - 1$ albo `BRAK`.',
   cases: [

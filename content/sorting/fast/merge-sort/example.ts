@@ -33,7 +33,9 @@ function describeState(state: State): string {
   const labels = buffer.map(value => formatDecimal(value));
   switch (action) {
     case 'baseCase':
-      return `Fragment złożony z samej liczby ${formatDecimal(values[left])} jest już posortowany.`;
+      return values.length === 0
+        ? 'Tablica jest pusta, więc nie ma czego dzielić ani scalać.'
+        : `Fragment złożony z samej liczby ${formatDecimal(values[left])} jest już posortowany.`;
     case 'split':
       return `Dzielimy a[${left}..${right}] na a[${left}..${middle}] oraz a[${middle + 1}..${right}].`;
     case 'copy':
@@ -127,6 +129,7 @@ export default defineExample({
       default: [8, 3, 6, 1, 7, 2, 5],
       min: -99,
       max: 99,
+      minLength: 0,
       maxLength: 10,
     }),
   },

@@ -53,7 +53,7 @@ function* partition(values: number[], call: Call): Generator<State, number> {
 
 function* sortRange(values: number[], call: Call): Generator<State> {
   const {left, right, depth} = call;
-  if (left === right) {
+  if (left >= right) {
     yield {
       ...call,
       action: 'baseCase',
@@ -69,7 +69,6 @@ function* sortRange(values: number[], call: Call): Generator<State> {
   yield* sortRange(values, {left: split + 1, right, depth: depth + 1});
 }
 
-/** `input` must not be empty. */
 export function quicksort(input: readonly number[]): Generator<State> {
   return sortRange([...input], {left: 0, right: input.length - 1, depth: 0});
 }

@@ -27,6 +27,9 @@ const COMPARISONS: State['action'][] = [
 
 function describeState(state: State): string {
   const {action, values, left, right, i, j} = state;
+  if (values.length === 0) {
+    return 'Tablica jest pusta, więc nie ma czego dzielić.';
+  }
   const labels = values.map(value => formatDecimal(value));
   const pivot = formatDecimal(state.pivot);
   switch (action) {
@@ -97,13 +100,14 @@ export default defineExample({
       default: [7, 2, 4, 5, 9, 1, 8, 3],
       min: -99,
       max: 99,
+      minLength: 0,
       maxLength: 10,
     }),
   },
   presets: {
     Posortowane: {values: [1, 2, 3, 4, 5, 6, 7, 8]},
     Jednakowe: {values: [4, 4, 4, 4, 4, 4, 4, 4]},
-    'Najgorszy przypadek': {values: [1, 3, 5, 7, 6, 4, 2]},
+    'Najgorszy przypadek': {values: [2, 4, 6, 7, 1, 5, 3]},
   },
   pseudocode: [
     'funkcja sortuj(l, r)',

@@ -30,8 +30,8 @@ function describeState(state: State): string {
       return `Pierwsza niezbadana liczba to ${labels[current]}. Porównujemy ją z ${pivotLabel}.`;
     case 'moveLeft':
       return left === current
-        ? `${labels[left - 1]} < ${pivotLabel}. Równych jeszcze nie ma, więc liczba zamienia się sama ze sobą. Rosną l oraz i.`
-        : `${labels[left - 1]} < ${pivotLabel}, więc zamieniamy tę liczbę z pierwszą z równych. Rosną l oraz i.`;
+        ? `${labels[left - 1]} < ${pivotLabel}. Równych jeszcze nie ma, więc liczba zamienia się sama ze sobą. Rosną ℓ oraz i.`
+        : `${labels[left - 1]} < ${pivotLabel}, więc zamieniamy tę liczbę z pierwszą z równych. Rosną ℓ oraz i.`;
     case 'moveRight':
       return current === right
         ? `${labels[right]} > ${pivotLabel}. To ostatnia niezbadana liczba, więc zamienia się sama ze sobą i dołącza do większych.`
@@ -54,7 +54,7 @@ function drawState(state: State): Drawing {
       {from: right, to: values.length - 1, label: '> x', tone: 'info'},
     ],
     pointers: [
-      {index: left, label: 'l'},
+      {index: left, label: 'ℓ'},
       {index: current, label: 'i'},
       {index: right, label: 'r'},
     ],

@@ -60,7 +60,7 @@ function drawZones(state: State): Drawing {
       {from: right, to: values.length - 1, label: 'większe', tone: 'info'},
     ],
     pointers: [
-      {index: left, label: 'l'},
+      {index: left, label: 'ℓ'},
       {index: current, label: 'i'},
       {index: right, label: 'r'},
     ],
@@ -91,13 +91,13 @@ export const zones = drawZones(flagStates[ZONES_ITERATION_COUNT]);
 
 export const flowchart = drawFlowchart([
   {input: 'n, x, a'},
-  'l ← 0\ni ← 0\nr ← n',
+  'ℓ ← 0\ni ← 0\nr ← n',
   {
     while: 'i < r',
     do: [
       {
         if: 'a[i] < x',
-        then: ['zamień\na[i] z a[l]\nl ← l + 1\ni ← i + 1'],
+        then: ['zamień\na[i] z a[ℓ]\nℓ ← ℓ + 1\ni ← i + 1'],
         else: [
           {
             if: 'a[i] > x',
@@ -108,7 +108,7 @@ export const flowchart = drawFlowchart([
       },
     ],
   },
-  {output: 'l, r, a'},
+  {output: 'ℓ, r, a'},
 ]);
 
 export const trace = addLegend(

@@ -33,7 +33,9 @@ function describeState({action, values, last, pair: [i, j]}: State): string {
     case 'exitEarly':
       return 'W tym przebiegu nie było zamiany, więc tablica jest posortowana.';
     case 'finish':
-      return `Została tylko liczba ${labels[0]}, więc tablica jest posortowana.`;
+      return values.length === 0
+        ? 'Tablica jest pusta, więc nie ma czego sortować.'
+        : `Została tylko liczba ${labels[0]}, więc tablica jest posortowana.`;
   }
 }
 
@@ -57,6 +59,7 @@ export default defineExample({
       default: [5, 2, 9, 1, 7, 4],
       min: -99,
       max: 99,
+      minLength: 0,
       maxLength: 12,
     }),
   },
@@ -66,7 +69,7 @@ export default defineExample({
     'Najmniejsza na końcu': {values: [2, 3, 4, 5, 6, 1]},
   },
   pseudocode: [
-    'dla k = n − 1, …, 1 wykonuj',
+    'dla k = n − 1, n − 2, …, 1 wykonuj',
     '  zamiana ← fałsz',
     '  dla i = 0, …, k − 1 wykonuj',
     '    jeżeli a[i] > a[i + 1] to',

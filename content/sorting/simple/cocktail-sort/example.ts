@@ -39,7 +39,7 @@ function describeState(state: State): string {
   const labels = values.map(value => formatDecimal(value));
   switch (action) {
     case 'start':
-      return `Granice obejmują całą tablicę: l = 0, r = ${formatDecimal(right)}.`;
+      return `Granice obejmują całą tablicę: ℓ = 0, r = ${formatDecimal(right)}.`;
     case 'compare':
       return values[first] > values[second]
         ? `${labels[first]} > ${labels[second]}, więc tych sąsiadów trzeba zamienić.`
@@ -51,7 +51,7 @@ function describeState(state: State): string {
     case 'endPass':
       return describePassEnd(state);
     case 'finish':
-      return `Dla l = ${left} i r = ${formatDecimal(right)} nie ma pary do porównania. Tablica jest posortowana.`;
+      return `Dla ℓ = ${left} i r = ${formatDecimal(right)} nie ma pary do porównania. Tablica jest posortowana.`;
   }
 }
 
@@ -66,7 +66,7 @@ function drawState(state: State): Drawing {
     tones: index =>
       pair.includes(index) ? pairTone : isFinalIndex(state, index) && 'success',
     pointers: [
-      {index: left, label: 'l'},
+      {index: left, label: 'ℓ'},
       {index: right, label: 'r'},
       pair.length > 0 && loopPointer,
     ],
@@ -100,7 +100,7 @@ export default defineExample({
     '      zamień a[i] z a[i + 1]',
     '      p ← i',
     '  r ← p',
-    '  dla i = r, …, l + 1 wykonuj',
+    '  dla i = r, r − 1, …, l + 1 wykonuj',
     '    jeżeli a[i − 1] > a[i] to',
     '      zamień a[i − 1] z a[i]',
     '      p ← i',

@@ -55,7 +55,7 @@ function drawPasses(): Drawing {
           state,
           state.direction === 'forward'
             ? `r = ${state.right}`
-            : `l = ${state.left}`,
+            : `ℓ = ${state.left}`,
         ),
       ),
     ],
@@ -78,11 +78,11 @@ function drawPasses(): Drawing {
 
 export const flowchart = drawFlowchart([
   {input: 'n, a'},
-  'l ← 0\nr ← n − 1',
+  'ℓ ← 0\nr ← n − 1',
   {
-    while: 'l < r',
+    while: 'ℓ < r',
     do: [
-      'p ← l\ni ← l',
+      'p ← ℓ\ni ← ℓ',
       {
         while: 'i < r',
         do: [
@@ -92,13 +92,13 @@ export const flowchart = drawFlowchart([
       },
       'r ← p\ni ← r',
       {
-        while: 'i > l',
+        while: 'i > ℓ',
         do: [
           {if: 'a[i − 1] > a[i]', then: ['zamień a[i − 1] z a[i]\np ← i']},
           'i ← i − 1',
         ],
       },
-      'l ← p',
+      'ℓ ← p',
     ],
   },
   {output: 'a'},

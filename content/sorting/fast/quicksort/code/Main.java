@@ -6,17 +6,25 @@ import java.util.Scanner;
 import java.util.StringJoiner;
 
 public class Main {
+    static final int SEED = 1;
+
+    static void quicksort(int[] values, int seed) {
+        // Tasowanie burzy układy danych, które dawałyby nierówne podziały.
+        shuffleValues(values, seed);
+        sortRange(values, 0, values.length - 1);
+    }
+
     // Sortuje fragment od left do right włącznie.
-    static void quicksort(int[] values, int left, int right) {
+    private static void sortRange(int[] values, int left, int right) {
         // Krótszą część sortuje rekurencja, a dłuższą pętla:
         // dzięki temu stos ma głębokość O(log n).
         while (left < right) {
             int split = partition(values, left, right);
             if (split - left < right - split) {
-                quicksort(values, left, split);
+                sortRange(values, left, split);
                 left = split + 1;
             } else {
-                quicksort(values, split + 1, right);
+                sortRange(values, split + 1, right);
                 right = split;
             }
         }
@@ -40,12 +48,25 @@ public class Main {
             if (i >= j) {
                 return j;
             }
-            int saved = values[i];
-            values[i] = values[j];
-            values[j] = saved;
+            swapValues(values, i, j);
             i++;
             j--;
         }
+    }
+
+    // Tasowanie Fishera-Yatesa z generatorem Lehmera; 0 < seed < 2^31 - 1.
+    private static void shuffleValues(int[] values, int seed) {
+        long state = seed;
+        for (int i = values.length - 1; i > 0; i--) {
+            state = state * 48271 % 2147483647;
+            swapValues(values, i, (int) (state % (i + 1)));
+        }
+    }
+
+    private static void swapValues(int[] values, int first, int second) {
+        int saved = values[first];
+        values[first] = values[second];
+        values[second] = saved;
     }
 
     public static void main(String[] args) {
@@ -55,7 +76,7 @@ public class Main {
             values[i] = scanner.nextInt();
         }
 
-        quicksort(values, 0, values.length - 1);
+        quicksort(values, SEED);
 
         StringJoiner line = new StringJoiner(" ");
         for (int value : values) {

@@ -4,6 +4,14 @@
 #include <stdio.h>
 #include <stdlib.h>
 
+#define SEED 1
+
+static void swap_values(int *first, int *second) {
+    int saved = *first;
+    *first = *second;
+    *second = saved;
+}
+
 // Podział Hoare'a. Zwraca indeks, na którym kończy się lewa część.
 static int partition(int values[], int left, int right) {
     // Środek zaokrąglony w dół gwarantuje dwie niepuste części.
@@ -22,28 +30,41 @@ static int partition(int values[], int left, int right) {
         if (i >= j) {
             return j;
         }
-        int saved = values[i];
-        values[i] = values[j];
-        values[j] = saved;
+        swap_values(&values[i], &values[j]);
         i++;
         j--;
     }
 }
 
 // Sortuje fragment od left do right włącznie.
-void quicksort(int values[], int left, int right) {
+static void sort_range(int values[], int left, int right) {
     // Krótszą część sortuje rekurencja, a dłuższą pętla:
     // dzięki temu stos ma głębokość O(log n).
     while (left < right) {
         int split = partition(values, left, right);
         if (split - left < right - split) {
-            quicksort(values, left, split);
+            sort_range(values, left, split);
             left = split + 1;
         } else {
-            quicksort(values, split + 1, right);
+            sort_range(values, split + 1, right);
             right = split;
         }
     }
+}
+
+// Tasowanie Fishera-Yatesa z generatorem Lehmera; 0 < seed < 2^31 - 1.
+static void shuffle_values(int values[], int count, int seed) {
+    long long state = seed;
+    for (int i = count - 1; i > 0; i--) {
+        state = state * 48271 % 2147483647;
+        swap_values(&values[i], &values[state % (i + 1)]);
+    }
+}
+
+void quicksort(int values[], int count, int seed) {
+    // Tasowanie burzy układy danych, które dawałyby nierówne podziały.
+    shuffle_values(values, count, seed);
+    sort_range(values, 0, count - 1);
 }
 
 int main(void) {
@@ -62,7 +83,7 @@ int main(void) {
         }
     }
 
-    quicksort(values, 0, count - 1);
+    quicksort(values, count, SEED);
 
     for (int i = 0; i < count; i++) {
         printf("%s%d", i > 0 ? " " : "", values[i]);

@@ -7,8 +7,17 @@ using System.Linq;
 
 static class Program
 {
+    const int Seed = 1;
+
+    static void Quicksort(int[] values, int seed)
+    {
+        // Tasowanie burzy układy danych, które dawałyby nierówne podziały.
+        ShuffleValues(values, seed);
+        SortRange(values, 0, values.Length - 1);
+    }
+
     // Sortuje fragment od left do right włącznie.
-    static void Quicksort(int[] values, int left, int right)
+    static void SortRange(int[] values, int left, int right)
     {
         // Krótszą część sortuje rekurencja, a dłuższą pętla:
         // dzięki temu stos ma głębokość O(log n).
@@ -17,12 +26,12 @@ static class Program
             int split = Partition(values, left, right);
             if (split - left < right - split)
             {
-                Quicksort(values, left, split);
+                SortRange(values, left, split);
                 left = split + 1;
             }
             else
             {
-                Quicksort(values, split + 1, right);
+                SortRange(values, split + 1, right);
                 right = split;
             }
         }
@@ -57,6 +66,18 @@ static class Program
         }
     }
 
+    // Tasowanie Fishera-Yatesa z generatorem Lehmera; 0 < seed < 2^31 - 1.
+    static void ShuffleValues(int[] values, int seed)
+    {
+        long state = seed;
+        for (int i = values.Length - 1; i > 0; i--)
+        {
+            state = state * 48271 % 2147483647;
+            int j = (int)(state % (i + 1));
+            (values[i], values[j]) = (values[j], values[i]);
+        }
+    }
+
     static void Main()
     {
         CultureInfo.CurrentCulture = CultureInfo.InvariantCulture;
@@ -65,7 +86,7 @@ static class Program
         int count = int.Parse(tokens[0]);
         int[] values = tokens.Skip(1).Take(count).Select(int.Parse).ToArray();
 
-        Quicksort(values, 0, count - 1);
+        Quicksort(values, Seed);
 
         Console.WriteLine(string.Join(" ", values));
     }

@@ -5,17 +5,25 @@
 
 const fs = require('node:fs');
 
-// Sortuje fragment od left do right włącznie, domyślnie całą tablicę.
-function quicksort(values, left = 0, right = values.length - 1) {
+const SEED = 1;
+
+function quicksort(values, seed) {
+  // Tasowanie burzy układy danych, które dawałyby nierówne podziały.
+  shuffleValues(values, seed);
+  sortRange(values, 0, values.length - 1);
+}
+
+// Sortuje fragment od left do right włącznie.
+function sortRange(values, left, right) {
   // Krótszą część sortuje rekurencja, a dłuższą pętla:
   // dzięki temu stos ma głębokość O(log n).
   while (left < right) {
     const split = partition(values, left, right);
     if (split - left < right - split) {
-      quicksort(values, left, split);
+      sortRange(values, left, split);
       left = split + 1;
     } else {
-      quicksort(values, split + 1, right);
+      sortRange(values, split + 1, right);
       right = split;
     }
   }
@@ -45,11 +53,21 @@ function partition(values, left, right) {
   }
 }
 
+// Tasowanie Fishera-Yatesa z generatorem Lehmera; 0 < seed < 2^31 - 1.
+function shuffleValues(values, seed) {
+  let state = seed;
+  for (let i = values.length - 1; i > 0; i--) {
+    state = (state * 48271) % 2147483647;
+    const j = state % (i + 1);
+    [values[i], values[j]] = [values[j], values[i]];
+  }
+}
+
 function main() {
   const tokens = fs.readFileSync(0, 'utf8').trim().split(/\s+/);
   const count = Number(tokens[0]);
   const values = tokens.slice(1, count + 1).map(Number);
-  quicksort(values);
+  quicksort(values, SEED);
   console.log(values.join(' '));
 }
 

@@ -5,10 +5,22 @@ program Main;
 
 {$mode objfpc}{$H+}
 
+const
+  DefaultSeed = 1;
+
+procedure SwapValues(var First, Second: Integer);
+var
+  Saved: Integer;
+begin
+  Saved := First;
+  First := Second;
+  Second := Saved;
+end;
+
 // Podział Hoare'a. Zwraca indeks, na którym kończy się lewa część.
 function Partition(var Values: array of Integer; Left, Right: Integer): Integer;
 var
-  Pivot, I, J, Saved: Integer;
+  Pivot, I, J: Integer;
 begin
   // Środek zaokrąglony w dół gwarantuje dwie niepuste części.
   Pivot := Values[Left + (Right - Left) div 2];
@@ -24,16 +36,14 @@ begin
       Dec(J);
     if I >= J then
       Exit(J);
-    Saved := Values[I];
-    Values[I] := Values[J];
-    Values[J] := Saved;
+    SwapValues(Values[I], Values[J]);
     Inc(I);
     Dec(J);
   end;
 end;
 
 // Sortuje fragment od Left do Right włącznie.
-procedure Quicksort(var Values: array of Integer; Left, Right: Integer);
+procedure SortRange(var Values: array of Integer; Left, Right: Integer);
 var
   Split: Integer;
 begin
@@ -44,15 +54,36 @@ begin
     Split := Partition(Values, Left, Right);
     if Split - Left < Right - Split then
     begin
-      Quicksort(Values, Left, Split);
+      SortRange(Values, Left, Split);
       Left := Split + 1;
     end
     else
     begin
-      Quicksort(Values, Split + 1, Right);
+      SortRange(Values, Split + 1, Right);
       Right := Split;
     end;
   end;
+end;
+
+// Tasowanie Fishera-Yatesa z generatorem Lehmera; 0 < Seed < 2^31 - 1.
+procedure ShuffleValues(var Values: array of Integer; Seed: Integer);
+var
+  State: Int64;
+  I: Integer;
+begin
+  State := Seed;
+  for I := High(Values) downto 1 do
+  begin
+    State := State * 48271 mod 2147483647;
+    SwapValues(Values[I], Values[State mod (I + 1)]);
+  end;
+end;
+
+procedure Quicksort(var Values: array of Integer; Seed: Integer);
+begin
+  // Tasowanie burzy układy danych, które dawałyby nierówne podziały.
+  ShuffleValues(Values, Seed);
+  SortRange(Values, 0, High(Values));
 end;
 
 var
@@ -64,7 +95,7 @@ begin
   for I := 0 to Count - 1 do
     Read(Values[I]);
 
-  Quicksort(Values, 0, Count - 1);
+  Quicksort(Values, DefaultSeed);
 
   for I := 0 to Count - 1 do
   begin

@@ -2,21 +2,29 @@
 # Wejście: n, a potem n liczb.
 # Wyjście: posortowane liczby w jednym wierszu.
 
-# Sortuje fragment od left do right włącznie, domyślnie całą tablicę.
-def quicksort!(values, left = 0, right = values.size - 1)
+SEED = 1
+
+def quicksort!(values, seed)
+  # Tasowanie burzy układy danych, które dawałyby nierówne podziały.
+  shuffle_values!(values, seed)
+  sort_range!(values, 0, values.size - 1)
+  values
+end
+
+# Sortuje fragment od left do right włącznie.
+def sort_range!(values, left, right)
   # Krótszą część sortuje rekurencja, a dłuższą pętla:
   # dzięki temu stos ma głębokość O(log n).
   while left < right
     split = partition!(values, left, right)
     if split - left < right - split
-      quicksort!(values, left, split)
+      sort_range!(values, left, split)
       left = split + 1
     else
-      quicksort!(values, split + 1, right)
+      sort_range!(values, split + 1, right)
       right = split
     end
   end
-  values
 end
 
 # Podział Hoare'a. Zwraca indeks, na którym kończy się lewa część.
@@ -38,9 +46,19 @@ def partition!(values, left, right)
   end
 end
 
+# Tasowanie Fishera-Yatesa z generatorem Lehmera; 0 < seed < 2^31 - 1.
+def shuffle_values!(values, seed)
+  state = seed
+  (values.size - 1).downto(1) do |i|
+    state = state * 48_271 % 2_147_483_647
+    j = state % (i + 1)
+    values[i], values[j] = values[j], values[i]
+  end
+end
+
 def main
   count, *numbers = $stdin.read.split.map(&:to_i)
-  puts quicksort!(numbers.first(count)).join(" ")
+  puts quicksort!(numbers.first(count), SEED).join(" ")
 end
 
 main if __FILE__ == $PROGRAM_NAME

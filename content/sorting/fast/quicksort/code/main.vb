@@ -7,17 +7,25 @@ Imports System
 Imports System.Globalization
 
 Module Program
+    Sub Quicksort(values As Integer(), seed As Integer)
+        ' Tasowanie burzy układy danych, które dawałyby nierówne podziały.
+        ShuffleValues(values, seed)
+        SortRange(values, 0, values.Length - 1)
+    End Sub
+
     ' Sortuje fragment od left do right włącznie.
-    Sub Quicksort(values As Integer(), left As Integer, right As Integer)
+    Private Sub SortRange(
+        values As Integer(), left As Integer, right As Integer
+    )
         ' Krótszą część sortuje rekurencja, a dłuższą pętla:
         ' dzięki temu stos ma głębokość O(log n).
         While left < right
             Dim split As Integer = Partition(values, left, right)
             If split - left < right - split Then
-                Quicksort(values, left, split)
+                SortRange(values, left, split)
                 left = split + 1
             Else
-                Quicksort(values, split + 1, right)
+                SortRange(values, split + 1, right)
                 right = split
             End If
         End While
@@ -43,13 +51,26 @@ Module Program
             If i >= j Then
                 Return j
             End If
-            Dim saved As Integer = values(i)
-            values(i) = values(j)
-            values(j) = saved
+            SwapValues(values(i), values(j))
             i += 1
             j -= 1
         Loop
     End Function
+
+    ' Tasowanie Fishera-Yatesa z generatorem Lehmera; 0 < seed < 2^31 - 1.
+    Private Sub ShuffleValues(values As Integer(), seed As Integer)
+        Dim state As Long = seed
+        For i As Integer = values.Length - 1 To 1 Step -1
+            state = state * 48271 Mod 2147483647
+            SwapValues(values(i), values(CInt(state Mod (i + 1))))
+        Next
+    End Sub
+
+    Private Sub SwapValues(ByRef first As Integer, ByRef second As Integer)
+        Dim saved As Integer = first
+        first = second
+        second = saved
+    End Sub
 
     Sub Main()
         CultureInfo.CurrentCulture = CultureInfo.InvariantCulture
@@ -61,7 +82,7 @@ Module Program
             values(i) = Integer.Parse(tokens(i + 1))
         Next
 
-        Quicksort(values, 0, count - 1)
+        Quicksort(values, seed:=1)
 
         Console.WriteLine(String.Join(" ", values))
     End Sub
