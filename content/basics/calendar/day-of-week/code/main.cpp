@@ -1,0 +1,29 @@
+// Wzór Zellera: wyznacza dzień tygodnia w kalendarzu gregoriańskim.
+// Wejście: q, a potem q dat w postaci: dzień, miesiąc, rok.
+// Wyjście: dla każdej daty numer od 1 (poniedziałek) do 7 (niedziela).
+#include <iostream>
+
+int get_day_of_week(int day, int month, int year) {
+    // Styczeń i luty to miesiące 13 i 14 poprzedniego roku.
+    if (month <= 2) {
+        month += 12;
+        --year;
+    }
+    const int month_shift = 13 * (month + 1) / 5;
+    const int year_shift = year + year / 4 - year / 100 + year / 400;
+    const int days_since_saturday = (day + month_shift + year_shift) % 7;
+    // Sobota wypada pięć dni po poniedziałku, od którego numerujemy.
+    return (days_since_saturday + 5) % 7 + 1;
+}
+
+int main() {
+    int date_count = 0;
+    std::cin >> date_count;
+    for (int i = 0; i < date_count; ++i) {
+        int day = 0;
+        int month = 0;
+        int year = 0;
+        std::cin >> day >> month >> year;
+        std::cout << get_day_of_week(day, month, year) << '\n';
+    }
+}
