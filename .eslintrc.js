@@ -42,7 +42,7 @@ module.exports = {
   root: true,
   extends: '@react-native',
   ignorePatterns: [
-    'build',
+    '/build',
     'content/**/code',
     'android',
     'ios',

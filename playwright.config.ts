@@ -3,6 +3,7 @@ import {findChromium} from './tools/library/chromium';
 
 export default defineConfig({
   testDir: 'test/browser',
+  globalSetup: './test/browser/support/globalSetup.ts',
   fullyParallel: true,
   forbidOnly: true,
   workers: '75%',
@@ -10,6 +11,8 @@ export default defineConfig({
   expect: {timeout: 20_000},
   reporter: 'dot',
   use: {
+    baseURL: process.env.APP_URL,
+    actionTimeout: 30_000,
     viewport: {width: 390, height: 844},
     hasTouch: true,
     isMobile: true,

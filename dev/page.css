@@ -64,3 +64,9 @@ textarea {
     scrollbar-width: none;
   }
 }
+
+/* On a phone a covered screen keeps its size, and so its lists keep their place. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

@@ -59,9 +59,8 @@ export default defineConfig(({mode}) => {
         plugins: [createWorkletsPlugin()],
       },
     },
-    worker: {format: 'es'},
+    worker: {format: 'es', rolldownOptions: {checks: {bundlerTimings: false}}},
     build: {
-      outDir: '../build/web',
       emptyOutDir: true,
       copyPublicDir: false,
       reportCompressedSize: false,

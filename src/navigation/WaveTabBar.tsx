@@ -60,6 +60,7 @@ export function WaveTabBar({
     (barWidth - insets.left - insets.right) / state.routes.length;
   return (
     <View
+      testID="tab-bar"
       role="tablist"
       onLayout={({nativeEvent: {layout}}) =>
         layout.width > 0 && setBarWidth(layout.width)

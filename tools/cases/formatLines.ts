@@ -4,5 +4,7 @@ type Token = string | number | bigint;
 export function formatLines(
   lines: readonly (Token | readonly Token[])[],
 ): string {
-  return lines.map(line => `${[line].flat().join(' ')}\n`).join('');
+  return lines
+    .map(line => `${Array.isArray(line) ? line.join(' ') : line}\n`)
+    .join('');
 }

@@ -1,4 +1,5 @@
 import path from 'node:path';
+import {LICENSES_FILE} from '@core/content/bundleLayout';
 import {
   CONTENT_OUTPUT_DIRECTORY,
   CONTENT_SOURCE_DIRECTORY,
@@ -13,6 +14,8 @@ import {
 } from './parts/compileLibraryParts';
 import {COMPILER_CACHE_DIRECTORY} from './parts/compileParts';
 import {readLibrary} from './sources/library';
+import {readLicenseNotices} from './sources/licenseNotices';
+import {readReadingPaths} from './sources/readingPaths';
 
 export interface CompileOptions {
   /** Article ids or categories. Every article when empty. */
@@ -50,7 +53,17 @@ export async function compileContent({
   const articles = results.flatMap(result => result.compiled ?? []);
   return writeBundle(
     outputDirectory,
-    createTables(library.categories, articles),
-    articles.flatMap(article => article.files),
+    createTables(
+      library.categories,
+      articles,
+      readReadingPaths(contentDirectory, library.knownIds),
+    ),
+    [
+      ...articles.flatMap(article => article.files),
+      {
+        path: LICENSES_FILE,
+        contents: Buffer.from(JSON.stringify(readLicenseNotices())),
+      },
+    ],
   );
 }

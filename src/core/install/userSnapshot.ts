@@ -25,7 +25,7 @@ async function salvageRows(
   while (skippedCount < MAX_SKIPPED_ROWIDS) {
     try {
       const [next] = await database.query<Row>(
-        `SELECT rowid AS salvaged_rowid, * FROM ${table} WHERE rowid > ? ORDER BY rowid LIMIT 1`,
+        `SELECT rowid AS salvaged_rowid, * FROM ${table} WHERE rowid >= ? ORDER BY rowid LIMIT 1`,
         [cursor],
       );
       if (!next) {
@@ -33,7 +33,7 @@ async function salvageRows(
       }
       const {salvaged_rowid: rowid, ...row} = next;
       rows.push(row);
-      cursor = Math.max(Number(rowid), cursor + 1);
+      cursor = Math.max(Number(rowid), cursor) + 1;
     } catch (error) {
       if (!isCorruptionError(error)) {
         throw error;

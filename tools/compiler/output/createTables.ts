@@ -1,3 +1,4 @@
+import type {ReadingPath} from '@core/content/records';
 import type {CompiledArticle} from '../compiledArticle';
 import type {CategoryDefinition} from '../sources/categories';
 
@@ -13,7 +14,8 @@ export type Tables = Record<
   | 'formula'
   | 'article_formula'
   | 'implementation'
-  | 'example',
+  | 'example'
+  | 'reading_path',
   Row[]
 >;
 
@@ -86,6 +88,7 @@ function createFormulaTables(
 export function createTables(
   categories: CategoryDefinition[],
   articles: CompiledArticle[],
+  readingPaths: ReadingPath[],
 ): Tables {
   return {
     category: createCategoryRows(categories, articles),
@@ -114,5 +117,10 @@ export function createTables(
         article_id: articleId,
         html_path: htmlPath,
       })),
+    reading_path: readingPaths.map(({stages, ...columns}, index) => ({
+      ...columns,
+      sort_order: index + 1,
+      stages: JSON.stringify(stages),
+    })),
   };
 }

@@ -36,6 +36,7 @@ const DRAWING_SOURCES = [
   ...COMMON_SOURCES,
   'assets/fonts',
   'assets/photos',
+  'src/shared/text/formatCount.ts',
   'src/shared/theme/colors.ts',
   'src/shared/theme/figurePalette.ts',
   'src/shared/theme/fonts.ts',

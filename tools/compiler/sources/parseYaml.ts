@@ -1,5 +1,7 @@
+import fs from 'node:fs';
 import {isMap, isNode, LineCounter, parseDocument, type Document} from 'yaml';
 import type {z} from 'zod';
+import {CompilationError} from '../errors';
 import type {Fault} from '../markdown/renderContext';
 
 /** The offset of the deepest key or item that exists on `keyPath`. */
@@ -49,4 +51,19 @@ export function parseYaml<Value>(
     message: [issue.path.join('.'), issue.message].filter(Boolean).join(': '),
   }));
   return {value: data ?? null, faults, getLine};
+}
+
+/** Throws a CompilationError. */
+export function readYamlFile<Value>(
+  file: string,
+  schema: z.ZodType<Value>,
+): Value {
+  const {value, faults} = parseYaml(
+    fs.readFileSync(file, 'utf8').normalize(),
+    schema,
+  );
+  if (!value) {
+    throw new CompilationError(faults.map(fault => ({file, ...fault})));
+  }
+  return value;
 }

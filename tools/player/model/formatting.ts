@@ -1,3 +1,5 @@
+import {formatCount as formatPolishCount} from '@shared/text/formatCount';
+
 /** Formats `value` with a decimal comma, a true minus sign and no trailing zeros. */
 export function formatDecimal(
   value: number | bigint,
@@ -20,12 +22,7 @@ export function formatCount(
   few: string,
   many: string,
 ): string {
-  if (count === 1) {
-    return `1 ${one}`;
-  }
-  const isTeen = count % 100 >= 12 && count % 100 <= 14;
-  const isFew = count % 10 >= 2 && count % 10 <= 4 && !isTeen;
-  return `${count} ${isFew ? few : many}`;
+  return formatPolishCount(count, [one, few, many]);
 }
 
 const MAX_QUOTE_LENGTH = 20;

@@ -23,6 +23,7 @@ export function CategoryGrid(): ReactElement {
       {children?.categories.map(category => (
         <TouchableCard
           key={category.id}
+          testID="category-tile"
           style={[styles.tile, {flexBasis}]}
           onPress={() =>
             navigation.navigate('Category', {categoryId: category.id})

@@ -1,0 +1,5 @@
+<resources>
+    <color name="icon_background">#2563EB</color>
+    <color name="page">#F3F4F6</color>
+    <color name="primary">#2563EB</color>
+</resources>

@@ -1,0 +1,6 @@
+import {configure} from '@testing-library/react-native';
+
+configure({asyncUtilTimeout: 30_000});
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
