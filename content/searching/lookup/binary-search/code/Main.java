@@ -1,0 +1,38 @@
+// Wyszukiwanie binarne: znajduje klucz w posortowanej tablicy.
+// Wejście: n i q, potem n liczb w kolejności niemalejącej i q kluczy.
+// Wyjście: dla każdego klucza jego pierwszy indeks albo -1.
+import java.util.Locale;
+import java.util.Scanner;
+
+public class Main {
+    static int binarySearch(int[] values, int key) {
+        int left = 0;
+        int right = values.length;
+        // Elementy przed left są mniejsze od klucza, a od right wzwyż nie są.
+        while (left < right) {
+            // Suma left + right mogłaby przekroczyć zakres typu.
+            int middle = left + (right - left) / 2;
+            if (values[middle] < key) {
+                left = middle + 1;
+            } else {
+                right = middle;
+            }
+        }
+        return left < values.length && values[left] == key ? left : -1;
+    }
+
+    public static void main(String[] args) {
+        Scanner scanner = new Scanner(System.in).useLocale(Locale.ROOT);
+        int[] values = new int[scanner.nextInt()];
+        int queryCount = scanner.nextInt();
+        for (int i = 0; i < values.length; i++) {
+            values[i] = scanner.nextInt();
+        }
+
+        StringBuilder output = new StringBuilder();
+        for (int i = 0; i < queryCount; i++) {
+            output.append(binarySearch(values, scanner.nextInt())).append('\n');
+        }
+        System.out.print(output);
+    }
+}
