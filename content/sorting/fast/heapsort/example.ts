@@ -15,12 +15,12 @@ import {
 import {heapsort, type State} from './algorithm';
 
 const LINES: Record<State['action'], number[]> = {
-  startSift: [1, 2],
-  endBuild: [3],
-  extract: [4, 5],
-  chooseChild: [8],
-  compare: [9],
-  swap: [10, 11],
+  startSift: [2, 3],
+  endBuild: [4],
+  extract: [5, 6],
+  chooseChild: [9],
+  compare: [10],
+  swap: [11, 12],
   finish: [],
 };
 
@@ -86,9 +86,10 @@ export default defineExample({
     Jednakowe: {values: [4, 4, 4, 4, 4, 4, 4]},
   },
   pseudocode: [
-    'dla i = n div 2 − 1, …, 0 wykonuj',
+    'p ← n div 2 − 1  // ostatni rodzic',
+    'dla i = p, p − 1, …, 0 wykonuj',
     '  przesiej(i, n)',
-    'dla m = n − 1, …, 1 wykonuj',
+    'dla m = n − 1, n − 2, …, 1 wykonuj',
     '  zamień a[0] z a[m]',
     '  przesiej(0, m)',
     'funkcja przesiej(i, m)',

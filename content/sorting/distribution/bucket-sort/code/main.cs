@@ -19,10 +19,11 @@ static class Program
         // Dzięki dodanej jedynce numer kubełka jest zawsze mniejszy od n.
         long rangeSize = values.Max() - minimum + 1;
 
-        List<int>[] buckets = values
-                                  .Select(
-                                      _ => new List<int>())
-                                  .ToArray();
+        var buckets = new List<int>[values.Length];
+        for (int i = 0; i < buckets.Length; i++)
+        {
+            buckets[i] = new List<int>();
+        }
         foreach (int value in values)
         {
             long index = (value - minimum) * buckets.Length / rangeSize;
