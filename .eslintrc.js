@@ -53,6 +53,7 @@ module.exports = {
   env: {es2022: true},
   rules: {'react/react-in-jsx-scope': 'off'},
   overrides: [
+    {files: ['*.mts'], parser: '@typescript-eslint/parser'},
     restrictImports(['src/**'], NATIVE_PLATFORM),
     restrictImports(
       ['src/features/**'],

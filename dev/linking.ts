@@ -1,5 +1,5 @@
 import type {LinkingOptions} from '@react-navigation/native';
-import type {StackRoutes} from '@shared/navigation/routes';
+import type {StackRoutes} from '@shared/routes';
 
 /** Gives each screen a URL, so that a reload stays on it and the browser's Back works. */
 export const linking: LinkingOptions<StackRoutes> = {

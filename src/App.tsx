@@ -11,7 +11,7 @@ import {LaunchScreen} from '@features/launch/screens/LaunchScreen';
 import {RootNavigator} from '@navigation/RootNavigator';
 import type {Platform} from '@platform/Platform';
 import {AppProviders} from '@shared/data/AppProviders';
-import type {StackRoutes} from '@shared/navigation/routes';
+import type {StackRoutes} from '@shared/routes';
 import {ThemeProvider} from '@shared/theme/ThemeProvider';
 
 interface AppProps {

@@ -15,7 +15,7 @@ import {ExampleScreen} from '@features/example/screens/ExampleScreen';
 import {AboutScreen} from '@features/settings/screens/AboutScreen';
 import {LicensesScreen} from '@features/settings/screens/LicensesScreen';
 import {SettingsScreen} from '@features/settings/screens/SettingsScreen';
-import type {StackRoutes} from '@shared/navigation/routes';
+import type {StackRoutes} from '@shared/routes';
 import {useColors, useScheme} from '@shared/theme/ThemeProvider';
 import {renderScreenLayout} from './ScreenErrorBoundary';
 import {TabNavigator} from './TabNavigator';

@@ -7,7 +7,7 @@ import {BookmarksScreen} from '@features/bookmarks/screens/BookmarksScreen';
 import {HistoryScreen} from '@features/history/screens/HistoryScreen';
 import {HomeScreen} from '@features/home/screens/HomeScreen';
 import {SearchScreen} from '@features/search/screens/SearchScreen';
-import type {TabRoutes} from '@shared/navigation/routes';
+import type {TabRoutes} from '@shared/routes';
 import {renderScreenLayout} from './ScreenErrorBoundary';
 import {WaveTabBar} from './WaveTabBar';
 

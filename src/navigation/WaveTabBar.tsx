@@ -6,7 +6,7 @@ import Svg, {Path} from 'react-native-svg';
 import {AppText} from '@shared/components/AppText';
 import {Icon, type IconName} from '@shared/components/Icon';
 import {Touchable} from '@shared/components/Touchable';
-import type {TabRoutes} from '@shared/navigation/routes';
+import type {TabRoutes} from '@shared/routes';
 import {STRINGS} from '@shared/text/strings';
 import {SPACING, TAB_BAR_HEIGHT} from '@shared/theme/metrics';
 import {useColors} from '@shared/theme/ThemeProvider';

@@ -23,13 +23,37 @@ test.each([
   ).toEqual(expected);
 });
 
-test('a body match is shown with whole words around it', () => {
+describe('createArticleSnippet', () => {
   const filler = 'słowo '.repeat(40);
-  expect(
+  const article = {
+    aliases: ['heap'],
+    summary: 'Opis.',
+    bodyText: `Kopiec\n${filler}korzenia ${filler}`,
+  };
+  const createText = (query: string, isTitleMatch: boolean) =>
     createArticleSnippet(
-      'Opis.',
-      `Wstęp\n${filler}kopca ${filler}`,
-      listStems('kopiec'),
-    ).text,
-  ).toMatch(/^…(słowo )+kopca( słowo)+…$/);
+      {
+        docType: 'article',
+        articleId: 'heap',
+        title: 'Kopiec',
+        isTitleMatch,
+        languages: [],
+      },
+      article,
+      listStems(query),
+    ).text;
+
+  test('shows the summary for a title match', () => {
+    expect(createText('kopiec', true)).toBe('Opis.');
+  });
+
+  test('names the alias that matched', () => {
+    expect(createText('heap', true)).toBe('heap · Opis.');
+  });
+
+  test('shows whole words around the word that the title lacks', () => {
+    expect(createText('kopiec korzeń', false)).toMatch(
+      /^…(słowo )+korzenia( słowo)+…$/,
+    );
+  });
 });

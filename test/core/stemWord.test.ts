@@ -1,4 +1,5 @@
-import {stemWord} from '@core/search/stemWord';
+import fc from 'fast-check';
+import {getStemPrefix, stemWord} from '@core/search/stemWord';
 import {splitWords} from '@core/search/tokenize';
 
 const countStems = (text: string) =>
@@ -34,4 +35,14 @@ test.each([
   'sha256 sha2',
 ])('keeps apart %s', words => {
   expect(countStems(words)).toBe(2);
+});
+
+test("every word starts with its stem's prefix", () => {
+  const property = fc.property(
+    fc.stringMatching(/^[acdeijnorwyz]{1,9}$/),
+    word => word.startsWith(getStemPrefix(stemWord(word))),
+  );
+  expect(
+    fc.check(property, {seed: 1, numRuns: 20_000}).counterexample,
+  ).toBeNull();
 });

@@ -108,9 +108,9 @@ export class InMemoryContentStore implements ContentStore {
     const otherResults: SearchResult[] = [];
     for (const article of this.library.articles) {
       const {id: articleId, title, aliases} = article;
-      const results = matchesQuery(title, ...aliases)
-        ? titleResults
-        : otherResults;
+      const isTitleMatch = matchesQuery(title, ...aliases);
+      const hit = {articleId, title, isTitleMatch};
+      const results = isTitleMatch ? titleResults : otherResults;
       const languages = (await this.getImplementations(articleId))
         .filter(
           item =>
@@ -123,17 +123,16 @@ export class InMemoryContentStore implements ContentStore {
         languages.forEach(id =>
           results.push({
             docType: 'implementation',
-            articleId,
-            title,
+            ...hit,
             languages: [id],
           }),
         );
       } else if (
         matchesQuery(title, ...aliases, article.summary, getBodyText(article))
       ) {
-        results.push({docType: 'article', articleId, title, languages});
+        results.push({docType: 'article', ...hit, languages});
       } else if (languages.length > 0) {
-        results.push({docType: 'implementation', articleId, title, languages});
+        results.push({docType: 'implementation', ...hit, languages});
       }
     }
     const results = [...titleResults, ...otherResults];
@@ -145,10 +144,8 @@ export class InMemoryContentStore implements ContentStore {
     };
   }
 
-  async getSnippet(
-    {docType, articleId, languages}: SearchResult,
-    stems: string[],
-  ) {
+  async getSnippet(result: SearchResult, stems: string[]) {
+    const {docType, articleId, languages} = result;
     if (docType === 'implementation') {
       const implementations = await this.getImplementations(articleId);
       return createCodeSnippet(
@@ -157,6 +154,10 @@ export class InMemoryContentStore implements ContentStore {
       );
     }
     const article = this.library.articles.find(item => item.id === articleId)!;
-    return createArticleSnippet(article.summary, getBodyText(article), stems);
+    return createArticleSnippet(
+      result,
+      {...article, bodyText: getBodyText(article)},
+      stems,
+    );
   }
 }

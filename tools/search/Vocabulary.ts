@@ -3,6 +3,8 @@ import {expandWord, matchWords} from '@core/search/tokenize';
 
 export interface WordRow {
   word: string;
+  /** The word with its diacritics. */
+  spelling: string;
   stem: string;
   nameCount: number;
   articleCount: number;
@@ -21,6 +23,7 @@ function incrementCounts(
 export class Vocabulary {
   private readonly stemsByWord = new Map<string, string>();
   private readonly stemsByRawWord = new Map<string, string>();
+  private readonly spellings = new Map<string, string>();
   private readonly nameCounts = new Map<string, number>();
   private readonly articleCounts = new Map<string, number>();
 
@@ -48,6 +51,7 @@ export class Vocabulary {
   listRows(): WordRow[] {
     return Array.from(this.stemsByWord, ([word, stem]) => ({
       word,
+      spelling: this.spellings.get(word) ?? word,
       stem,
       nameCount: this.nameCounts.get(word) ?? 0,
       articleCount: this.articleCounts.get(stem) ?? 0,
@@ -57,7 +61,11 @@ export class Vocabulary {
   private stemRawWord(rawWord: string): string {
     let stems = this.stemsByRawWord.get(rawWord);
     if (stems === undefined) {
-      stems = this.stemWords(expandWord(rawWord).map(token => token.word));
+      const words = expandWord(rawWord).map(token => token.word);
+      if (!this.spellings.has(words[0])) {
+        this.spellings.set(words[0], rawWord.toLowerCase());
+      }
+      stems = this.stemWords(words);
       this.stemsByRawWord.set(rawWord, stems);
     }
     return stems;

@@ -53,7 +53,7 @@ export function buildSearchIndex(database: Database): void {
     'INSERT INTO code_search (rowid, names, body) VALUES (?, ?, ?)',
   );
   const insertWord = database.prepare(
-    'INSERT INTO search_word VALUES (:word, :stem, :nameCount, :articleCount)',
+    'INSERT INTO search_word VALUES (:word, :spelling, :stem, :nameCount, :articleCount)',
   );
   const inboundLinkCounts = countInboundLinks(articles);
   const vocabulary = new Vocabulary();
@@ -70,7 +70,9 @@ export function buildSearchIndex(database: Database): void {
     const nameStems = [...new Set(stemmedNames.join(' ').split(' '))].join(' ');
     const texts = [
       nameStems,
-      vocabulary.stemText(`${article.summary} ${article.categoryTitle}`),
+      vocabulary.stemText(
+        `${article.title} ${article.summary} ${article.categoryTitle}`,
+      ),
       vocabulary.stemText(article.bodyText),
     ];
     insertArticle.run(

@@ -1,6 +1,6 @@
 import readline from 'node:readline';
 import {compileContent} from '@tools/compiler/compileContent';
-import {openCompiledLibrary} from '@tools/library/openCompiledLibrary';
+import {openCompiledLibrary} from '@tools/library/compiledLibrary';
 
 async function main(): Promise<void> {
   await compileContent();

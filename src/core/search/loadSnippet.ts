@@ -1,7 +1,11 @@
 import type {SqlDatabase} from '@platform/Platform';
 import {getImplementationId} from '../content/languages';
 import type {SearchResult, Snippet} from './records';
-import {createArticleSnippet, createCodeSnippet} from './snippets';
+import {
+  createArticleSnippet,
+  createCodeSnippet,
+  type ArticleText,
+} from './snippets';
 
 /** An implementation result gets the snippet of its first language. */
 export async function loadSnippet(
@@ -16,11 +20,13 @@ export async function loadSnippet(
     );
     return createCodeSnippet(code, stems);
   }
-  const [{summary, bodyText}] = await database.query<{
-    summary: string;
-    bodyText: string;
-  }>('SELECT summary, body_text AS bodyText FROM article WHERE id = ?', [
-    result.articleId,
-  ]);
-  return createArticleSnippet(summary, bodyText, stems);
+  const [row] = await database.query<Record<keyof ArticleText, string>>(
+    'SELECT aliases, summary, body_text AS bodyText FROM article WHERE id = ?',
+    [result.articleId],
+  );
+  return createArticleSnippet(
+    result,
+    {...row, aliases: JSON.parse(row.aliases)},
+    stems,
+  );
 }

@@ -11,6 +11,8 @@ export interface SearchResult {
   docType: 'article' | 'implementation';
   articleId: string;
   title: string;
+  /** Whether the title and the other names hold every word of the query. */
+  isTitleMatch: boolean;
   /** The article's matching programs. An implementation result has at least one. */
   languages: LanguageId[];
 }

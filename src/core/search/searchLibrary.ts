@@ -22,10 +22,10 @@ const EMPTY_RESPONSE: SearchResponse = {
 
 function createResult(
   docType: SearchResult['docType'],
-  {articleId, title}: ArticleHit,
+  {articleId, title, isTitleMatch}: ArticleHit,
   languages: LanguageId[],
 ): SearchResult {
-  return {docType, articleId, title, languages};
+  return {docType, articleId, title, isTitleMatch, languages};
 }
 
 function createResponse(
@@ -116,12 +116,10 @@ export async function searchLibrary(
   if (response.results.length > 0) {
     return response;
   }
-  const correctedWords = await correctSpelling(database, words);
-  if (!correctedWords) {
+  const suggestion = await correctSpelling(database, text);
+  if (!suggestion) {
     return response;
   }
-  const corrected = await searchWords(database, correctedWords, filter);
-  return corrected.results.length > 0
-    ? {...corrected, suggestion: correctedWords.join(' ')}
-    : response;
+  const corrected = await searchWords(database, splitWords(suggestion), filter);
+  return corrected.results.length > 0 ? {...corrected, suggestion} : response;
 }

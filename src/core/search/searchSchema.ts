@@ -24,6 +24,7 @@ CREATE VIRTUAL TABLE code_search
 -- stem anywhere.
 CREATE TABLE search_word (
   word TEXT PRIMARY KEY,
+  spelling TEXT NOT NULL,
   stem TEXT NOT NULL,
   name_count INTEGER NOT NULL,
   article_count INTEGER NOT NULL

@@ -1,37 +1,45 @@
 import {foldText} from '../text/foldText';
-import type {Snippet, TextRange} from './records';
-import {stemWord} from './stemWord';
-import {expandWord, matchWords} from './tokenize';
+import type {SearchResult, Snippet, TextRange} from './records';
+import {getStemPrefix, stemWord} from './stemWord';
+import {
+  expandWord,
+  hasSymbolName,
+  matchWords,
+  splitWords,
+  type Token,
+} from './tokenize';
 
 const CONTEXT_BEFORE = 30;
 const CONTEXT_AFTER = 130;
 
-function* iterateMatches(
-  text: string,
-  stems: string[],
-): Generator<TextRange, undefined> {
-  const prefixes = stems.map(stem => stem.slice(0, 2));
-  for (const {0: rawWord, index} of matchWords(text)) {
-    const folded = foldText(rawWord);
-    // Stemming is the costly step, and a stem keeps its word's first two letters.
-    if (
-      /[+#*]/.test(rawWord) ||
-      prefixes.some(prefix => folded.includes(prefix))
-    ) {
-      let previousEnd = 0;
-      for (const {word, start, end} of expandWord(rawWord, index)) {
-        if (start >= previousEnd && stems.includes(stemWord(word))) {
-          previousEnd = end;
-          yield {start, end};
-        }
-      }
-    }
+/** Returns a function that lists a text's matching words and identifier parts. */
+function createMatcher(stems: string[]): (text: string) => Token[] {
+  const prefixes = stems.map(getStemPrefix);
+  // Stemming is the costly step, so text that cannot match is skipped first.
+  function mayMatch(text: string): boolean {
+    const folded = foldText(text).replace(/_/g, '');
+    return (
+      prefixes.some(prefix => folded.includes(prefix)) || hasSymbolName(folded)
+    );
   }
+  return text =>
+    mayMatch(text)
+      ? [...matchWords(text)]
+          .filter(([rawWord]) => mayMatch(rawWord))
+          .flatMap(({0: rawWord, index}) => expandWord(rawWord, index))
+          .filter(token => stems.includes(stemWord(token.word)))
+      : [];
 }
 
-/** The ranges of the words in `text` that have one of `stems`, in order. */
+/** The ranges of the words in `text` that have one of `stems`, in order and without overlaps. */
 export function findMatches(text: string, stems: string[]): TextRange[] {
-  return [...iterateMatches(text, stems)];
+  const ranges: TextRange[] = [];
+  for (const {start, end} of createMatcher(stems)(text)) {
+    if (ranges.length === 0 || start >= ranges[ranges.length - 1].end) {
+      ranges.push({start, end});
+    }
+  }
+  return ranges;
 }
 
 function createSnippet(
@@ -42,45 +50,67 @@ function createSnippet(
   return {text, matches: findMatches(text, stems), lineNumber};
 }
 
-/** Cuts whole words around `match` from its line. */
-function cutExcerpt(text: string, match: TextRange): string {
-  const lineStart = text.lastIndexOf('\n', match.start) + 1;
-  const before = text.slice(lineStart, match.start).trimStart();
-  const [after] = text
-    .slice(match.end, match.end + CONTEXT_AFTER + 1)
-    .split('\n');
+/** Cuts whole words around `match`. */
+function cutExcerpt(line: string, match: TextRange): string {
+  const before = line.slice(0, match.start).trimStart();
+  const after = line.slice(match.end).trimEnd();
   return [
     before.length > CONTEXT_BEFORE
       ? before.slice(-CONTEXT_BEFORE).replace(/^\S*\s?/, '…')
       : before,
-    text.slice(match.start, match.end),
+    line.slice(match.start, match.end),
     after.length > CONTEXT_AFTER
-      ? after.replace(/\s?\S*$/, '…')
-      : after.trimEnd(),
+      ? after.slice(0, CONTEXT_AFTER).replace(/\s?\S*$/, '…')
+      : after,
   ].join('');
 }
 
-export function createArticleSnippet(
-  summary: string,
-  bodyText: string,
-  stems: string[],
-): Snippet {
-  const summarySnippet = createSnippet(summary, stems);
-  if (summarySnippet.matches.length > 0) {
-    return summarySnippet;
-  }
-  const match = iterateMatches(bodyText, stems).next().value;
-  return match
-    ? createSnippet(cutExcerpt(bodyText, match), stems)
-    : summarySnippet;
+export interface ArticleText {
+  aliases: string[];
+  summary: string;
+  bodyText: string;
 }
 
-/** A program that matched only by its article's name shows its opening comment. */
+/** Shows the summary of an article found by name, and otherwise what the title lacks. */
+export function createArticleSnippet(
+  {title, isTitleMatch}: SearchResult,
+  {aliases, summary, bodyText}: ArticleText,
+  stems: string[],
+): Snippet {
+  const titleStems = splitWords(title).map(stemWord);
+  const otherStems = stems.filter(stem => !titleStems.includes(stem));
+  const matchText = createMatcher(otherStems);
+  if (isTitleMatch) {
+    const alias = aliases.find(name => matchText(name).length > 0);
+    return createSnippet(alias ? `${alias} · ${summary}` : summary, stems);
+  }
+  for (const paragraph of [summary, ...bodyText.split('\n')]) {
+    const [match] = matchText(paragraph);
+    if (match) {
+      return createSnippet(cutExcerpt(paragraph, match), stems);
+    }
+  }
+  return createSnippet(summary, stems);
+}
+
+/** Shows the first of the lines that match the most of `stems`. */
 export function createCodeSnippet(code: string, stems: string[]): Snippet {
-  const match = iterateMatches(code, stems).next().value;
-  if (!match) {
+  const lines = code.split('\n');
+  const matches = lines.map(createMatcher(stems));
+  const stemCounts = matches.map(
+    tokens => new Set(tokens.map(token => stemWord(token.word))).size,
+  );
+  const index = stemCounts.reduce(
+    (best, count, i) => (count > stemCounts[best] ? i : best),
+    0,
+  );
+  if (stemCounts[index] === 0) {
+    // The program matched only by its article's name, so its opening comment is shown.
     return createSnippet(/\S+( \S+){3,}/.exec(code)?.[0] ?? '', stems);
   }
-  const lineNumber = code.slice(0, match.start).split('\n').length;
-  return createSnippet(cutExcerpt(code, match), stems, lineNumber);
+  return createSnippet(
+    cutExcerpt(lines[index], matches[index][0]),
+    stems,
+    index + 1,
+  );
 }

@@ -9,7 +9,7 @@ const OWANIE = /^(.{3,})owa[cn]$/;
 /** Undoes the consonant changes of the locative: kolejce, drodze. */
 const LOCATIVE_RULES: [RegExp, string][] = [
   [/([jlwz])ce$/, '$1ka'],
-  [/dze$/, 'ga'],
+  [/(..)dze$/, '$1ga'],
 ];
 
 /** Merges alternating stem endings: szyfrze, metodzie, kopiec, liście. */
@@ -33,7 +33,6 @@ function stripSuffixes(word: string): string {
   return match ? stripSuffixes(match[1]) : word;
 }
 
-/** The stem always keeps the first two characters of `foldedWord`. */
 export function stemWord(foldedWord: string): string {
   if (foldedWord.length <= 3 || /\d/.test(foldedWord)) {
     return foldedWord;
@@ -42,4 +41,9 @@ export function stemWord(foldedWord: string): string {
     stripSuffixes(applyRules(foldedWord, LOCATIVE_RULES)),
     ALTERNATION_RULES,
   );
+}
+
+/** What every word with this stem starts with: the rules rewrite only its last two letters. */
+export function getStemPrefix(stem: string): string {
+  return stem.slice(0, Math.max(2, stem.length - 2));
 }

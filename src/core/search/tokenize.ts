@@ -17,6 +17,7 @@ const SYMBOL_NAMES = new Map([
 const WORD_CHARACTER = '[\\wÀ-ÖØ-öø-ɏΑ-ω\\u0300-\\u036f]';
 // In "a*b" and "b+1" the sign is an operator, not part of a name.
 const SYMBOL_NAME = 'c\\+\\+|c#|(?:a\\*|b\\+)(?![\\d(+*=]|[a-z]\\b)';
+const SYMBOL_NAME_PATTERN = new RegExp(SYMBOL_NAME);
 // Polish inflects foreign surnames after an apostrophe: Hoare'a, Grundy'ego.
 const APOSTROPHE_ENDING = "['’`][a-z]{1,3}\\b";
 const TOKEN_PATTERN = new RegExp(
@@ -27,9 +28,20 @@ const TOKEN_PATTERN = new RegExp(
 const COMPOUND_IDENTIFIER = /^\w*(?:[a-z][A-Z]|[^_]_+[^_])\w*$/;
 const IDENTIFIER_PART = /[A-Z]+(?![a-z])\d*|[A-Z]?[a-z]+\d*|\d+/g;
 
+export function hasSymbolName(foldedText: string): boolean {
+  return SYMBOL_NAME_PATTERN.test(foldedText);
+}
+
 /** Finds the words of `text` as they are written. */
 export function matchWords(text: string): IterableIterator<RegExpExecArray> {
   return text.matchAll(TOKEN_PATTERN);
+}
+
+export function replaceWords(
+  text: string,
+  replace: (rawWord: string) => string,
+): string {
+  return text.replace(TOKEN_PATTERN, replace);
 }
 
 /** Gives quicksort, quick_sort and quickSort one spelling, with only letters and digits. */

@@ -1,10 +1,12 @@
 import type {ReactElement} from 'react';
+import {View} from 'react-native';
 import {
   LANGUAGE_IDS,
   LANGUAGES,
   type LanguageId,
 } from '@core/content/languages';
-import {ChoiceChips} from './ChoiceChips';
+import {layoutStyles} from './layoutStyles';
+import {PillChip} from './PillChip';
 
 interface LanguageChipsProps {
   /** The label of the choice whose value is null. */
@@ -13,19 +15,21 @@ interface LanguageChipsProps {
   onChange: (language: LanguageId | null) => void;
 }
 
-const LANGUAGE_CHOICES = LANGUAGE_IDS.map(id => ({
-  value: id,
-  label: LANGUAGES[id].name,
-}));
-
 export function LanguageChips({
   noneLabel,
-  ...props
+  value,
+  onChange,
 }: LanguageChipsProps): ReactElement {
   return (
-    <ChoiceChips
-      choices={[{value: null, label: noneLabel}, ...LANGUAGE_CHOICES]}
-      {...props}
-    />
+    <View style={layoutStyles.wrappingRow}>
+      {[null, ...LANGUAGE_IDS].map(id => (
+        <PillChip
+          key={id}
+          label={id ? LANGUAGES[id].name : noneLabel}
+          isSelected={id === value}
+          onPress={() => onChange(id)}
+        />
+      ))}
+    </View>
   );
 }

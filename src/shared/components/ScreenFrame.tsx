@@ -1,7 +1,7 @@
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {useStackNavigation} from '../navigation/routes';
+import {useStackNavigation} from '../routes';
 import {STRINGS} from '../text/strings';
 import {SPACING, TOUCH_TARGET} from '../theme/metrics';
 import {useColors} from '../theme/ThemeProvider';

@@ -24,7 +24,10 @@ export class AppDriver {
   }
 
   getButton(name: string | RegExp) {
-    return this.page.getByRole('button', {name, exact: true});
+    const options = {name, exact: true};
+    return this.page
+      .getByRole('button', options)
+      .or(this.page.getByRole('radio', options));
   }
 
   getTab(name: string) {

@@ -27,7 +27,7 @@ export function findClippedElements(): string[] {
 export function findSmallTargets(): string[] {
   return [
     ...document.querySelectorAll(
-      'button, input, [role="tab"], [role="checkbox"], div[role="link"]',
+      'button, input, [role="tab"], [role="checkbox"], [role="radio"], div[role="link"]',
     ),
   ]
     .filter(element => {

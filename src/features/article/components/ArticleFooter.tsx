@@ -4,7 +4,7 @@ import {AppText} from '@shared/components/AppText';
 import {CompletionCheckbox} from '@shared/components/CompletionCheckbox';
 import {layoutStyles} from '@shared/components/layoutStyles';
 import {ListRow} from '@shared/components/ListRow';
-import {useStackNavigation} from '@shared/navigation/routes';
+import {useStackNavigation} from '@shared/routes';
 import {formatDate} from '@shared/text/formatDate';
 import {STRINGS} from '@shared/text/strings';
 import {RADIUS, SPACING} from '@shared/theme/metrics';

@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {AppText} from '@shared/components/AppText';
 import {layoutStyles} from '@shared/components/layoutStyles';
 import {PillButton} from '@shared/components/PillButton';
-import {useStackNavigation} from '@shared/navigation/routes';
+import {useStackNavigation} from '@shared/routes';
 import {STRINGS} from '@shared/text/strings';
 import {SPACING} from '@shared/theme/metrics';
 import {useArticleContext} from '../hooks/useArticleContext';

@@ -26,7 +26,7 @@ function isSectionHeading(block: Element): boolean {
   return block.name === 'h2';
 }
 
-export const ArticleReader = memo(function ArticleReader({
+export const ArticleReader = memo(function ArticleReaderView({
   article,
   resumesReading,
 }: ArticleReaderProps): ReactElement {
@@ -41,6 +41,9 @@ export const ArticleReader = memo(function ArticleReader({
   );
   // A saved position is a fraction of the whole height, so resuming draws everything.
   const showsEverything = useIsAfterFirstFrame() || resumesReading;
+  const drawnBlocks = showsEverything
+    ? blocks
+    : blocks.slice(0, FIRST_FRAME_BLOCK_COUNT);
   useRecordVisit(article.id);
 
   function scrollToHeading(heading: Element): void {
@@ -80,14 +83,11 @@ export const ArticleReader = memo(function ArticleReader({
           style={[layoutStyles.page, styles.content]}>
           <ArticleHeader>
             <TableOfContents
-              headings={blocks.filter(isSectionHeading)}
+              headings={drawnBlocks.filter(isSectionHeading)}
               onSelect={scrollToHeading}
             />
           </ArticleHeader>
-          {(showsEverything
-            ? blocks
-            : blocks.slice(0, FIRST_FRAME_BLOCK_COUNT)
-          ).map(renderBlock)}
+          {drawnBlocks.map(renderBlock)}
           {showsEverything && <ArticleFooter />}
         </View>
       </ScrollView>

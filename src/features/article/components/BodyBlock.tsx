@@ -18,7 +18,7 @@ function renderBlocks(elements: Element[]): ReactElement[] {
   ));
 }
 
-export const BodyBlock = memo(function BodyBlock({
+export const BodyBlock = memo(function BodyBlockView({
   element,
 }: {
   element: Element;

@@ -4,7 +4,7 @@ import type {Category} from '@core/content/records';
 import {AppText} from '@shared/components/AppText';
 import {Icon} from '@shared/components/Icon';
 import {Touchable} from '@shared/components/Touchable';
-import {useStackNavigation} from '@shared/navigation/routes';
+import {useStackNavigation} from '@shared/routes';
 import {STRINGS} from '@shared/text/strings';
 import {SPACING} from '@shared/theme/metrics';
 

@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {layoutStyles} from '@shared/components/layoutStyles';
 import {Touchable} from '@shared/components/Touchable';
-import {useStackNavigation} from '@shared/navigation/routes';
+import {useStackNavigation} from '@shared/routes';
 import {STRINGS} from '@shared/text/strings';
 import {SPACING} from '@shared/theme/metrics';
 import {useArticleContext} from '../hooks/useArticleContext';

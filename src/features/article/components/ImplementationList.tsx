@@ -7,7 +7,7 @@ import {PillButton} from '@shared/components/PillButton';
 import {PillChip} from '@shared/components/PillChip';
 import {SectionHeading} from '@shared/components/SectionHeading';
 import {useSettings, useUpdateSettings} from '@shared/data/SettingsProvider';
-import {useStackNavigation} from '@shared/navigation/routes';
+import {useStackNavigation} from '@shared/routes';
 import {STRINGS} from '@shared/text/strings';
 
 interface ImplementationListProps {

@@ -2,7 +2,7 @@ import {isTag, isText, type ChildNode} from 'domhandler';
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, Text, type TextProps} from 'react-native';
 import {useArticleFontSize} from '@shared/data/SettingsProvider';
-import {useStackNavigation} from '@shared/navigation/routes';
+import {useStackNavigation} from '@shared/routes';
 import {FONTS} from '@shared/theme/fonts';
 import {useColors} from '@shared/theme/ThemeProvider';
 import {TEXT_VARIANTS, type TextVariant} from '../textVariants';

@@ -2,12 +2,12 @@ import {useState, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {NoteButton} from '@features/notes/components/NoteButton';
 import {BookmarkButton} from '@shared/components/BookmarkButton';
-import {FontStepChips} from '@shared/components/FontStepChips';
+import {FontStepControl} from '@shared/components/FontStepControl';
 import {IconButton} from '@shared/components/IconButton';
 import {MissingContent} from '@shared/components/MissingContent';
 import {ScreenFrame} from '@shared/components/ScreenFrame';
 import {useArticle} from '@shared/data/queries';
-import type {ScreenProps} from '@shared/navigation/routes';
+import type {ScreenProps} from '@shared/routes';
 import {STRINGS} from '@shared/text/strings';
 import {SPACING} from '@shared/theme/metrics';
 import {useColors} from '@shared/theme/ThemeProvider';
@@ -38,7 +38,7 @@ export function ArticleScreen({route}: ScreenProps<'Article'>): ReactElement {
       actions={article !== null && actions}>
       {showsFontSteps && (
         <View style={[styles.fontSteps, {backgroundColor: colors.page}]}>
-          <FontStepChips />
+          <FontStepControl />
         </View>
       )}
       {article === null && <MissingContent />}
@@ -54,5 +54,5 @@ export function ArticleScreen({route}: ScreenProps<'Article'>): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  fontSteps: {alignItems: 'center', padding: SPACING.sm},
+  fontSteps: {paddingVertical: SPACING.sm, paddingHorizontal: SPACING.lg},
 });

@@ -11,7 +11,7 @@ import {IconButton} from '@shared/components/IconButton';
 import {layoutStyles} from '@shared/components/layoutStyles';
 import {ScreenFrame} from '@shared/components/ScreenFrame';
 import {useArticle} from '@shared/data/queries';
-import type {ScreenProps} from '@shared/navigation/routes';
+import type {ScreenProps} from '@shared/routes';
 import {STRINGS} from '@shared/text/strings';
 import {SPACING} from '@shared/theme/metrics';
 import {AssetImage} from '../components/AssetImage';

@@ -7,7 +7,7 @@ import {IconBadge} from '@shared/components/IconBadge';
 import {IconButton} from '@shared/components/IconButton';
 import {layoutStyles} from '@shared/components/layoutStyles';
 import {Touchable} from '@shared/components/Touchable';
-import {useStackNavigation} from '@shared/navigation/routes';
+import {useStackNavigation} from '@shared/routes';
 import {STRINGS} from '@shared/text/strings';
 import {SPACING} from '@shared/theme/metrics';
 import {describeBookmark, getBookmarkLanguage} from '../bookmarkLanguage';

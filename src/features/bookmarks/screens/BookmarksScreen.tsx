@@ -1,7 +1,10 @@
 import {useState, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {NoteList} from '@features/notes/components/NoteList';
-import {ChoiceChips, createChoices} from '@shared/components/ChoiceChips';
+import {
+  SegmentedControl,
+  createChoices,
+} from '@shared/components/SegmentedControl';
 import {layoutStyles} from '@shared/components/layoutStyles';
 import {ScreenFrame} from '@shared/components/ScreenFrame';
 import {useBookmarks} from '@shared/data/queries';
@@ -17,7 +20,11 @@ export function BookmarksScreen(): ReactElement {
   return (
     <ScreenFrame kind="tab" title={STRINGS.tabs.Bookmarks}>
       <View style={[layoutStyles.listItem, styles.views]}>
-        <ChoiceChips choices={VIEW_CHOICES} value={view} onChange={setView} />
+        <SegmentedControl
+          choices={VIEW_CHOICES}
+          value={view}
+          onChange={setView}
+        />
       </View>
       {view === 'notes' ? (
         <NoteList />

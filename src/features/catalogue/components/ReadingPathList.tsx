@@ -3,7 +3,7 @@ import type {IconName} from '@shared/components/Icon';
 import {ListRow} from '@shared/components/ListRow';
 import {SectionHeading} from '@shared/components/SectionHeading';
 import {useContentQuery} from '@shared/data/queries';
-import {useStackNavigation} from '@shared/navigation/routes';
+import {useStackNavigation} from '@shared/routes';
 import {STRINGS} from '@shared/text/strings';
 import {PathProgress} from './PathProgress';
 

@@ -7,7 +7,7 @@ import {Icon} from '@shared/components/Icon';
 import {layoutStyles} from '@shared/components/layoutStyles';
 import {Touchable} from '@shared/components/Touchable';
 import {useContentQuery} from '@shared/data/queries';
-import {useStackNavigation} from '@shared/navigation/routes';
+import {useStackNavigation} from '@shared/routes';
 import {STRINGS} from '@shared/text/strings';
 import {SPACING} from '@shared/theme/metrics';
 

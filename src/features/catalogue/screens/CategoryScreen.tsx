@@ -7,7 +7,7 @@ import {ListRow} from '@shared/components/ListRow';
 import {MissingContent} from '@shared/components/MissingContent';
 import {ScreenFrame} from '@shared/components/ScreenFrame';
 import {useContentQuery} from '@shared/data/queries';
-import type {ScreenProps} from '@shared/navigation/routes';
+import type {ScreenProps} from '@shared/routes';
 import {STRINGS} from '@shared/text/strings';
 import {SPACING} from '@shared/theme/metrics';
 

@@ -6,7 +6,7 @@ import {layoutStyles} from '@shared/components/layoutStyles';
 import {ScreenFrame} from '@shared/components/ScreenFrame';
 import {SectionHeading} from '@shared/components/SectionHeading';
 import {useContentQuery} from '@shared/data/queries';
-import type {ScreenProps} from '@shared/navigation/routes';
+import type {ScreenProps} from '@shared/routes';
 import {STRINGS} from '@shared/text/strings';
 import {PathProgress} from '../components/PathProgress';
 import {StageCard} from '../components/StageCard';

@@ -6,7 +6,7 @@ import {MissingContent} from '@shared/components/MissingContent';
 import {ScreenFrame} from '@shared/components/ScreenFrame';
 import {useArticle, useContentQuery} from '@shared/data/queries';
 import {useSettings, useUpdateSettings} from '@shared/data/SettingsProvider';
-import type {ScreenProps} from '@shared/navigation/routes';
+import type {ScreenProps} from '@shared/routes';
 import {STRINGS} from '@shared/text/strings';
 import {CodeListing} from '../components/CodeListing';
 import {CodeToolbar} from '../components/CodeToolbar';

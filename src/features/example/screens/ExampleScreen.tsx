@@ -6,7 +6,7 @@ import {ScreenFrame} from '@shared/components/ScreenFrame';
 import {StatusMessage} from '@shared/components/StatusMessage';
 import {useArticle, useBundledText} from '@shared/data/queries';
 import {useServices} from '@shared/data/services';
-import type {ScreenProps} from '@shared/navigation/routes';
+import type {ScreenProps} from '@shared/routes';
 import {STRINGS} from '@shared/text/strings';
 import {useColors, useScheme} from '@shared/theme/ThemeProvider';
 

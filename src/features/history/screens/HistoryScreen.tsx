@@ -11,7 +11,7 @@ import {ScreenFrame} from '@shared/components/ScreenFrame';
 import {StatusMessage} from '@shared/components/StatusMessage';
 import {UnavailableSection} from '@shared/components/UnavailableSection';
 import {useHistory, useUserMutation} from '@shared/data/queries';
-import {useStackNavigation} from '@shared/navigation/routes';
+import {useStackNavigation} from '@shared/routes';
 import {formatDate, formatTime} from '@shared/text/formatDate';
 import {STRINGS} from '@shared/text/strings';
 import {groupByDay, type HistoryRow} from '../groupByDay';

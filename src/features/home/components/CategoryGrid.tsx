@@ -5,7 +5,7 @@ import {TouchableCard} from '@shared/components/Card';
 import type {IconName} from '@shared/components/Icon';
 import {IconBadge} from '@shared/components/IconBadge';
 import {useContentQuery} from '@shared/data/queries';
-import {useStackNavigation} from '@shared/navigation/routes';
+import {useStackNavigation} from '@shared/routes';
 import {STRINGS} from '@shared/text/strings';
 import {SPACING} from '@shared/theme/metrics';
 

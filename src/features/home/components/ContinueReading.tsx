@@ -7,7 +7,7 @@ import {layoutStyles} from '@shared/components/layoutStyles';
 import {SectionHeading} from '@shared/components/SectionHeading';
 import {Touchable} from '@shared/components/Touchable';
 import {useHistory} from '@shared/data/queries';
-import {useStackNavigation} from '@shared/navigation/routes';
+import {useStackNavigation} from '@shared/routes';
 import {STRINGS} from '@shared/text/strings';
 import {SPACING} from '@shared/theme/metrics';
 import {listRecentArticles} from '../listRecentArticles';

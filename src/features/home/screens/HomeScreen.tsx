@@ -11,7 +11,7 @@ import {ListRow} from '@shared/components/ListRow';
 import {ScreenFrame} from '@shared/components/ScreenFrame';
 import {SectionHeading} from '@shared/components/SectionHeading';
 import {useBookmarks} from '@shared/data/queries';
-import {useStackNavigation} from '@shared/navigation/routes';
+import {useStackNavigation} from '@shared/routes';
 import {STRINGS} from '@shared/text/strings';
 import {RADIUS, SPACING} from '@shared/theme/metrics';
 import {CategoryGrid} from '../components/CategoryGrid';

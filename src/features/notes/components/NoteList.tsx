@@ -6,7 +6,7 @@ import {ListRow} from '@shared/components/ListRow';
 import {StatusMessage} from '@shared/components/StatusMessage';
 import {UnavailableSection} from '@shared/components/UnavailableSection';
 import {useNotes} from '@shared/data/queries';
-import {useStackNavigation} from '@shared/navigation/routes';
+import {useStackNavigation} from '@shared/routes';
 import {STRINGS} from '@shared/text/strings';
 import {useSaveNote} from '../hooks/useSaveNote';
 

@@ -2,7 +2,7 @@ import {Keyboard} from 'react-native';
 import type {SearchResult} from '@core/search/records';
 import {useUserMutation} from '@shared/data/queries';
 import {useServices} from '@shared/data/services';
-import {useStackNavigation} from '@shared/navigation/routes';
+import {useStackNavigation} from '@shared/routes';
 import type {SearchAnswer} from './useSearch';
 
 /** Opens the article, or the program in the result's first language at its matching line. */

@@ -3,7 +3,10 @@ import {ScrollView, StyleSheet, View} from 'react-native';
 import {LANGUAGES, type LanguageId} from '@core/content/languages';
 import {classifyQuery, MAX_QUERY_LENGTH} from '@core/search/limits';
 import type {SearchScope} from '@core/search/records';
-import {ChoiceChips, createChoices} from '@shared/components/ChoiceChips';
+import {
+  SegmentedControl,
+  createChoices,
+} from '@shared/components/SegmentedControl';
 import {IconButton} from '@shared/components/IconButton';
 import {LanguageChips} from '@shared/components/LanguageChips';
 import {layoutStyles} from '@shared/components/layoutStyles';
@@ -78,13 +81,11 @@ export function SearchScreen(): ReactElement {
       actions={scope !== 'articles' && languageButton}>
       <View style={[layoutStyles.listItem, styles.controls]}>
         <SearchField text={text} onChange={setText} />
-        <ChipStrip>
-          <ChoiceChips
-            choices={SCOPE_CHOICES}
-            value={scope}
-            onChange={chooseScope}
-          />
-        </ChipStrip>
+        <SegmentedControl
+          choices={SCOPE_CHOICES}
+          value={scope}
+          onChange={chooseScope}
+        />
         {showsLanguages && (
           <ChipStrip>
             <LanguageChips

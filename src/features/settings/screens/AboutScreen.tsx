@@ -6,7 +6,7 @@ import {layoutStyles} from '@shared/components/layoutStyles';
 import {ListRow} from '@shared/components/ListRow';
 import {ScreenFrame} from '@shared/components/ScreenFrame';
 import {useContentQuery} from '@shared/data/queries';
-import type {ScreenProps} from '@shared/navigation/routes';
+import type {ScreenProps} from '@shared/routes';
 import {formatNumber} from '@shared/text/formatCount';
 import {STRINGS} from '@shared/text/strings';
 

@@ -2,8 +2,11 @@ import type {ReactElement, ReactNode} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
 import {AppText} from '@shared/components/AppText';
 import {Card} from '@shared/components/Card';
-import {ChoiceChips, createChoices} from '@shared/components/ChoiceChips';
-import {FontStepChips} from '@shared/components/FontStepChips';
+import {
+  SegmentedControl,
+  createChoices,
+} from '@shared/components/SegmentedControl';
+import {FontStepControl} from '@shared/components/FontStepControl';
 import {LanguageChips} from '@shared/components/LanguageChips';
 import {layoutStyles} from '@shared/components/layoutStyles';
 import {ListRow} from '@shared/components/ListRow';
@@ -15,7 +18,7 @@ import {
   useSettings,
   useUpdateSettings,
 } from '@shared/data/SettingsProvider';
-import type {ScreenProps} from '@shared/navigation/routes';
+import type {ScreenProps} from '@shared/routes';
 import {STRINGS} from '@shared/text/strings';
 import {RADIUS} from '@shared/theme/metrics';
 
@@ -56,13 +59,13 @@ export function SettingsScreen({
     <ScreenFrame title={STRINGS.settings.title}>
       <ScrollView contentContainerStyle={layoutStyles.page}>
         <SettingGroup title={STRINGS.settings.fontSize}>
-          <FontStepChips />
+          <FontStepControl />
           <AppText color="textSecondary" style={[styles.sample, {fontSize}]}>
             {STRINGS.settings.fontSample}
           </AppText>
         </SettingGroup>
         <SettingGroup title={STRINGS.settings.theme}>
-          <ChoiceChips
+          <SegmentedControl
             choices={THEME_CHOICES}
             value={settings.theme}
             onChange={theme => updateSettings({theme})}

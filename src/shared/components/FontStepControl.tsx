@@ -1,18 +1,18 @@
 import type {ReactElement} from 'react';
 import {useSettings, useUpdateSettings} from '../data/SettingsProvider';
 import {STRINGS} from '../text/strings';
-import {ChoiceChips} from './ChoiceChips';
+import {SegmentedControl} from './SegmentedControl';
 
 const CHOICES = ([0, 1, 2] as const).map(value => ({
   value,
   label: STRINGS.settings.fontSteps[value],
 }));
 
-export function FontStepChips(): ReactElement {
+export function FontStepControl(): ReactElement {
   const settings = useSettings();
   const updateSettings = useUpdateSettings();
   return (
-    <ChoiceChips
+    <SegmentedControl
       choices={CHOICES}
       value={settings.fontStep}
       onChange={fontStep => updateSettings({fontStep})}
