@@ -1,0 +1,29 @@
+// Potęgowanie modularne: oblicza resztę z dzielenia potęgi.
+// Wejście: podstawa a, wykładnik b >= 0 i moduł m >= 1.
+// Wyjście: a^b mod m.
+#include <iostream>
+
+// Kwadrat modułu musi mieścić się w typie long long.
+long long modular_power(long long base, long long exponent, long long modulus) {
+    // Modulo 1 nawet zerowa potęga daje resztę 0.
+    long long result = 1 % modulus;
+    // Dla ujemnej podstawy operator % może dać ujemną resztę.
+    base = (base % modulus + modulus) % modulus;
+    // Reszta iloczynu result * base^exponent jest po każdym obrocie ta sama.
+    while (exponent > 0) {
+        if (exponent % 2 == 1) {
+            result = result * base % modulus;
+        }
+        base = base * base % modulus;
+        exponent /= 2;
+    }
+    return result;
+}
+
+int main() {
+    long long base = 0;
+    long long exponent = 0;
+    long long modulus = 1;
+    std::cin >> base >> exponent >> modulus;
+    std::cout << modular_power(base, exponent, modulus) << '\n';
+}
