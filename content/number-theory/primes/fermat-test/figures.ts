@@ -1,0 +1,47 @@
+import {addLegend, drawArrayRows, drawGrid, type Drawing} from '@kit';
+
+const COLUMN_COUNT = 10;
+
+function createRange(start: number, length: number): number[] {
+  return Array.from({length}, (_, index) => start + index);
+}
+
+function drawPermutation(prime: number, base: number): Drawing {
+  const residues = createRange(1, prime - 1);
+  return drawArrayRows(
+    [
+      {label: 'x', values: residues},
+      {label: `${base}x mod ${prime}`, values: residues, tone: 'primary'},
+    ],
+    {
+      rowGap: 72,
+      arrows: residues.map(residue => ({
+        from: [0, residue - 1],
+        to: [1, ((base * residue) % prime) - 1],
+        tone: 'primary',
+      })),
+    },
+  );
+}
+
+function isLiar(base: number, n: number): boolean {
+  return BigInt(base) ** BigInt(n - 1) % BigInt(n) === 1n;
+}
+
+function drawBases(n: number): Drawing {
+  const rows = createRange(0, (n - 1) / COLUMN_COUNT).map(row =>
+    createRange(row * COLUMN_COUNT + 1, COLUMN_COUNT),
+  );
+  const grid = drawGrid(rows, {
+    tones: (row, column) =>
+      isLiar(rows[row][column], n) && {tone: 'danger', solid: true},
+  });
+  return addLegend(grid, [
+    {tone: 'danger', solid: true, label: 'kłamca: reszta 1'},
+    {tone: 'neutral', label: 'świadek: inna reszta'},
+  ]);
+}
+
+export const permutation = drawPermutation(7, 3);
+
+export const bases = drawBases(91);
