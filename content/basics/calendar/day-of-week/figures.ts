@@ -68,7 +68,7 @@ export const flowchart = drawFlowchart([
   {input: 'd, m, r'},
   {if: 'm ≤ 2', then: ['m ← m + 12\nr ← r − 1']},
   'M ← (13 · (m + 1)) div 5\nR ← r + r div 4\nR ← R − r div 100 + r div 400\nh ← (d + M + R) mod 7',
-  {output: '(h + 5) mod 7 + 1'},
+  {output: '((h + 5) mod 7) + 1'},
 ]);
 
 export const trace = drawTrace(11, 11, 1918);

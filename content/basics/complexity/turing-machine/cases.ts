@@ -1,6 +1,8 @@
 import {createRandom, defineCases, formatLines, type TestCase} from '@cases';
 import {BLANK, EQUAL_RUNS_RULES, INCREMENT_RULES, type Rule} from './machines';
 
+const MAX_WORD_LENGTH = 100_000;
+
 // Published result of the four-state busy beaver: 107 steps and 13 ones.
 const BUSY_BEAVER_RULES: Rule[] = [
   [0, BLANK, 1, '1', 'P'],
@@ -68,6 +70,24 @@ export default defineCases({
       name: 'moves left forever',
       input: formatInput([[0, BLANK, 0, 'x', 'L']], 50, BLANK),
       expected: formatLines(['NIE', [0, 50], 'x'.repeat(50)]),
+    },
+    {
+      name: 'moves right forever',
+      input: formatInput([[0, BLANK, 0, 'x', 'P']], 50, BLANK),
+      expected: formatLines(['NIE', [0, 50], 'x'.repeat(50)]),
+    },
+    {
+      name: 'maximum word length',
+      input: formatInput(
+        [[0, 'a', 0, 'A', 'P']],
+        MAX_WORD_LENGTH,
+        'a'.repeat(MAX_WORD_LENGTH),
+      ),
+      expected: formatLines([
+        'TAK',
+        [0, MAX_WORD_LENGTH],
+        'A'.repeat(MAX_WORD_LENGTH),
+      ]),
     },
     {
       name: 'busy beaver with an inner blank',

@@ -17,7 +17,16 @@ function drawStateDiagram(): Drawing {
   }
   return drawGraph(
     {vertices: 3, directed: true, labels: [0, 1, 2].map(formatState), edges},
-    {method: 'line', start: 0, accepting: [2]},
+    {
+      // On a horizontal edge, the underscore in a label merges with the line.
+      positions: [
+        [0, 0],
+        [1, 1.3],
+        [2, 0],
+      ],
+      start: 0,
+      accepting: [2],
+    },
   );
 }
 

@@ -25,7 +25,7 @@ public class Main {
         return date.day() >= 1 && date.day() <= monthLength;
     }
 
-    // Numer 1 ma dzień 1 stycznia roku 1.
+    // Dzień 1 stycznia roku 1 ma numer 1.
     static int getDayNumber(CalendarDate date) {
         int years = date.year() - 1;
         int days = 365 * years + years / 4 - years / 100 + years / 400;

@@ -29,7 +29,7 @@ bool is_valid_date(CalendarDate date) {
     return date.day >= 1 && date.day <= get_month_length(date.month, date.year);
 }
 
-// Numer 1 ma dzień 1 stycznia roku 1.
+// Dzień 1 stycznia roku 1 ma numer 1.
 int get_day_number(CalendarDate date) {
     int years = date.year - 1;
     int days = 365 * years + years / 4 - years / 100 + years / 400;

@@ -29,7 +29,7 @@ bool is_valid_date(const CalendarDate& date) {
     return day >= 1 && day <= get_month_length(month, year);
 }
 
-// Numer 1 ma dzień 1 stycznia roku 1.
+// Dzień 1 stycznia roku 1 ma numer 1.
 int get_day_number(const CalendarDate& date) {
     const int years = date.year - 1;
     int days = 365 * years + years / 4 - years / 100 + years / 400;

@@ -33,7 +33,7 @@ static class Program
         return day >= 1 && day <= GetMonthLength(month, year);
     }
 
-    // Numer 1 ma dzień 1 stycznia roku 1.
+    // Dzień 1 stycznia roku 1 ma numer 1.
     static int GetDayNumber(CalendarDate date)
     {
         int years = date.Year - 1;

@@ -23,7 +23,7 @@ function isValidDate({day, month, year}) {
   return day >= 1 && day <= getMonthLength(month, year);
 }
 
-// Numer 1 ma dzień 1 stycznia roku 1.
+// Dzień 1 stycznia roku 1 ma numer 1.
 function getDayNumber(date) {
   const years = date.year - 1;
   const leapDays =

@@ -35,7 +35,7 @@ begin
     (Date.Day <= GetMonthLength(Date.Month, Date.Year));
 end;
 
-// Numer 1 ma dzień 1 stycznia roku 1.
+// Dzień 1 stycznia roku 1 ma numer 1.
 function GetDayNumber(const Date: TCalendarDate): Integer;
 var
   Years, Days, Month: Integer;

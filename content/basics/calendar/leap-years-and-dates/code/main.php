@@ -34,7 +34,7 @@ function isValidDate(CalendarDate $date): bool
     return $date->day >= 1 && $date->day <= $monthLength;
 }
 
-// Numer 1 ma dzień 1 stycznia roku 1.
+// Dzień 1 stycznia roku 1 ma numer 1.
 function getDayNumber(CalendarDate $date): int
 {
     $years = $date->year - 1;

@@ -33,7 +33,7 @@ def is_valid_date(date: CalendarDate) -> bool:
 
 
 def get_day_number(date: CalendarDate) -> int:
-    """Numer 1 ma dzień 1 stycznia roku 1."""
+    """Dzień 1 stycznia roku 1 ma numer 1."""
     years = date.year - 1
     days = 365 * years + years // 4 - years // 100 + years // 400
     # Dzień przestępny bieżącego roku wchodzi do sumy razem z lutym.

@@ -20,7 +20,7 @@ def valid_date?(date)
     date.day.between?(1, get_month_length(date.month, date.year))
 end
 
-# Numer 1 ma dzień 1 stycznia roku 1.
+# Dzień 1 stycznia roku 1 ma numer 1.
 def get_day_number(date)
   years = date.year - 1
   days = (365 * years) + (years / 4) - (years / 100) + (years / 400)

@@ -37,7 +37,7 @@ Module Program
             value.Day <= GetMonthLength(value.Month, value.Year)
     End Function
 
-    ' Numer 1 ma dzień 1 stycznia roku 1.
+    ' Dzień 1 stycznia roku 1 ma numer 1.
     Function GetDayNumber(value As CalendarDate) As Integer
         Dim years As Integer = value.Year - 1
         Dim leapDays As Integer = years \ 4 - years \ 100 + years \ 400

@@ -62,6 +62,10 @@ Outcome run_turing_machine(Rule rules[][SYMBOL_COUNT], const char *word,
     return (Outcome){!rule.exists, state, step_count, tape};
 }
 
+static bool is_valid_state(int state) {
+    return state >= 0 && state < STATE_COUNT;
+}
+
 int main(void) {
     static Rule rules[STATE_COUNT][SYMBOL_COUNT];
     static char word[100001];
@@ -75,6 +79,9 @@ int main(void) {
         char symbol, move;
         if (scanf("%d %c %d %c %c", &state, &symbol, &rule.next_state,
                   &rule.written_symbol, &move) != 5) {
+            return EXIT_FAILURE;
+        }
+        if (!is_valid_state(state) || !is_valid_state(rule.next_state)) {
             return EXIT_FAILURE;
         }
         rule.shift = move == 'P' ? 1 : -1;
