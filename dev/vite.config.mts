@@ -30,6 +30,11 @@ function createWorkletsPlugin(): Plugin {
           babelrc: false,
           configFile: false,
           sourceMaps: true,
+          parserOpts: {
+            plugins: filename.endsWith('.ts')
+              ? ['typescript']
+              : ['typescript', 'jsx'],
+          },
           plugins: ['react-native-worklets/plugin'],
         });
         return {code: result?.code ?? source, map: result?.map};
