@@ -1,0 +1,29 @@
+// Liczby Catalana: zliczają poprawne nawiasowania z n par nawiasów.
+// Wejście: liczba n od 0 do 35.
+// Wyjście: liczby od C(0) do C(n) w jednym wierszu.
+using System;
+
+static class Program
+{
+    // C(36) nie mieści się już w typie `long`.
+    static long[] CatalanNumbers(int n)
+    {
+        var catalan = new long[n + 1];
+        catalan[0] = 1;
+        for (int pairs = 1; pairs <= n; pairs++)
+        {
+            // W napisie (A)B część A ma inner par, a część B pozostałe.
+            for (int inner = 0; inner < pairs; inner++)
+            {
+                catalan[pairs] += catalan[inner] * catalan[pairs - 1 - inner];
+            }
+        }
+        return catalan;
+    }
+
+    static void Main()
+    {
+        int n = int.Parse(Console.In.ReadToEnd());
+        Console.WriteLine(string.Join(" ", CatalanNumbers(n)));
+    }
+}
