@@ -1,0 +1,105 @@
+// Kopiec binarny: kolejka priorytetowa wydająca najmniejszy klucz.
+// Wejście: n, n kluczy, q, a potem q poleceń: push x, pop lub top.
+// Wyjście: minimum albo BRAK dla pop i top, na końcu tablica kopca.
+#include <cstddef>
+#include <iostream>
+#include <stdexcept>
+#include <string>
+#include <utility>
+#include <vector>
+
+// Od typu klucza wymagamy tylko operatora <.
+template <typename Key>
+class BinaryHeap {
+public:
+    // Buduje kopiec od dołu, w czasie O(n).
+    explicit BinaryHeap(std::vector<Key> keys = {}) : keys_(std::move(keys)) {
+        for (std::size_t i = keys_.size() / 2; i > 0; --i) {
+            sift_down(i - 1);
+        }
+    }
+
+    bool empty() const { return keys_.empty(); }
+
+    const std::vector<Key>& get_keys() const { return keys_; }
+
+    const Key& top() const {
+        if (empty()) {
+            throw std::out_of_range("heap is empty");
+        }
+        return keys_.front();
+    }
+
+    void push(Key key) {
+        keys_.push_back(std::move(key));
+        sift_up(keys_.size() - 1);
+    }
+
+    Key pop() {
+        Key minimum = top();
+        std::swap(keys_.front(), keys_.back());
+        keys_.pop_back();
+        sift_down(0);
+        return minimum;
+    }
+
+private:
+    std::vector<Key> keys_;
+
+    void sift_up(std::size_t i) {
+        while (i > 0 && keys_[i] < keys_[(i - 1) / 2]) {
+            const std::size_t parent = (i - 1) / 2;
+            std::swap(keys_[i], keys_[parent]);
+            i = parent;
+        }
+    }
+
+    void sift_down(std::size_t i) {
+        while (2 * i + 1 < keys_.size()) {
+            // Tylko mniejsze dziecko może stanąć nad swoim rodzeństwem.
+            std::size_t child = 2 * i + 1;
+            if (child + 1 < keys_.size() && keys_[child + 1] < keys_[child]) {
+                ++child;
+            }
+            if (!(keys_[child] < keys_[i])) {
+                break;
+            }
+            std::swap(keys_[i], keys_[child]);
+            i = child;
+        }
+    }
+};
+
+int main() {
+    std::ios::sync_with_stdio(false);
+    std::cin.tie(nullptr);
+    std::size_t n;
+    std::cin >> n;
+    std::vector<long long> keys(n);
+    for (long long& key : keys) {
+        std::cin >> key;
+    }
+    BinaryHeap<long long> heap(std::move(keys));
+
+    int q;
+    std::cin >> q;
+    for (int i = 0; i < q; ++i) {
+        std::string command;
+        std::cin >> command;
+        if (command == "push") {
+            long long key;
+            std::cin >> key;
+            heap.push(key);
+        } else if (heap.empty()) {
+            std::cout << "BRAK\n";
+        } else {
+            std::cout << (command == "pop" ? heap.pop() : heap.top()) << '\n';
+        }
+    }
+    const char* separator = "";
+    for (const long long key : heap.get_keys()) {
+        std::cout << separator << key;
+        separator = " ";
+    }
+    std::cout << '\n';
+}

@@ -1,0 +1,107 @@
+<?php
+// Kopiec lewicowy: kolejka priorytetowa ze scalaniem w czasie O(log n).
+// Wejście: k, q, a potem q poleceń: push a x, pop a, top a, merge a b.
+// Wyjście: minimum kopca albo BRAK dla każdego pop i top.
+declare(strict_types=1);
+
+final class Node
+{
+    public int $rank = 1; // Liczba węzłów na prawej ścieżce.
+    public ?Node $left = null;
+    public ?Node $right = null;
+
+    public function __construct(public readonly int $key) {}
+}
+
+final class LeftistHeap
+{
+    private ?Node $root = null;
+
+    // Lewa ścieżka bywa za długa na zwalnianie rekurencyjne.
+    public function __destruct()
+    {
+        while (!$this->isEmpty()) {
+            $this->pop();
+        }
+    }
+
+    public function isEmpty(): bool
+    {
+        return $this->root === null;
+    }
+
+    public function top(): int
+    {
+        if ($this->isEmpty()) {
+            throw new UnderflowException('heap is empty');
+        }
+        return $this->root->key;
+    }
+
+    public function push(int $key): void
+    {
+        $this->root = self::mergeTrees($this->root, new Node($key));
+    }
+
+    public function pop(): int
+    {
+        $minimum = $this->top();
+        $this->root = self::mergeTrees($this->root->left, $this->root->right);
+        return $minimum;
+    }
+
+    // Przejmuje węzły drugiego kopca i zostawia go pustym.
+    public function merge(self $other): void
+    {
+        if ($other !== $this) {
+            $this->root = self::mergeTrees($this->root, $other->root);
+            $other->root = null;
+        }
+    }
+
+    private static function getRank(?Node $node): int
+    {
+        return $node?->rank ?? 0;
+    }
+
+    private static function mergeTrees(?Node $a, ?Node $b): ?Node
+    {
+        if ($a === null || $b === null) {
+            return $a ?? $b;
+        }
+        if ($b->key < $a->key) {
+            [$a, $b] = [$b, $a];
+        }
+        $a->right = self::mergeTrees($a->right, $b);
+        // Krótsza droga do wolnego miejsca musi prowadzić w prawo.
+        if (self::getRank($a->left) < self::getRank($a->right)) {
+            [$a->left, $a->right] = [$a->right, $a->left];
+        }
+        $a->rank = self::getRank($a->right) + 1;
+        return $a;
+    }
+}
+
+function main(): void
+{
+    [$k, $q] = fscanf(STDIN, '%d %d');
+    $heaps = [];
+    for ($i = 0; $i < $k; $i++) {
+        $heaps[] = new LeftistHeap();
+    }
+    for ($i = 0; $i < $q; $i++) {
+        [$command, $heapIndex, $argument] = fscanf(STDIN, '%s %d %d');
+        $heap = $heaps[$heapIndex];
+        if ($command === 'push') {
+            $heap->push($argument);
+        } elseif ($command === 'merge') {
+            $heap->merge($heaps[$argument]);
+        } elseif ($heap->isEmpty()) {
+            echo 'BRAK', PHP_EOL;
+        } else {
+            echo $command === 'pop' ? $heap->pop() : $heap->top(), PHP_EOL;
+        }
+    }
+}
+
+main();
