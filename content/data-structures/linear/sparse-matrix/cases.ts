@@ -1,0 +1,135 @@
+import {createRandom, defineCases, formatLines, type TestCase} from '@cases';
+import {
+  SAMPLE_ENTRIES,
+  SAMPLE_ROW_COUNT,
+  SAMPLE_VECTOR,
+  compressRows,
+  createDenseMatrix,
+  type Entry,
+} from './algorithm';
+
+type Query = [row: number, column: number];
+
+interface CaseData {
+  rowCount: number;
+  entries: Entry[];
+  vector: number[];
+  queries: Query[];
+}
+
+const random = createRandom(10);
+
+/** A dense matrix is the reference. */
+function createCase(
+  name: string,
+  {rowCount, entries, vector, queries}: CaseData,
+): TestCase {
+  const rows = createDenseMatrix(rowCount, vector.length, entries);
+  const {rowStarts, columns, values} = compressRows(rows);
+  const product = rows.map(row =>
+    row.reduce((sum, value, column) => sum + value * vector[column], 0),
+  );
+  const answers = queries.map(([row, column]) => rows[row][column]);
+  return {
+    name,
+    input: formatLines([
+      [rowCount, vector.length, entries.length],
+      ...entries,
+      vector,
+      queries.length,
+      ...queries,
+    ]),
+    expected: formatLines([rowStarts, columns, values, product, ...answers]),
+  };
+}
+
+function createRandomData(
+  rowCount: number,
+  columnCount: number,
+  entryCount: number,
+): CaseData {
+  function pickCell(): Query {
+    return [
+      random.integer(0, rowCount - 1),
+      random.integer(0, columnCount - 1),
+    ];
+  }
+
+  return {
+    rowCount,
+    entries: random.array<Entry>(entryCount, () => [
+      ...pickCell(),
+      random.integer(-3, 3),
+    ]),
+    vector: random.integers(columnCount, -1e6, 1e6),
+    queries: random.array(500, pickCell),
+  };
+}
+
+export default defineCases({
+  input:
+    'Wymiary $n, m \\ge 1$ i liczba trójek $t$. Dalej $t$ trójek `i j v`, $m$ elementów wektora $x$, liczba pytań $q$ oraz $q$ par `i j`. Wszystkie liczby są całkowite, a indeksy liczymy od 0.',
+  output:
+    'W czterech wierszach tablice $P$, $K$ i $W$ oraz iloczyn $Ax$. Potem dla każdego pytania wiersz z wartością $A[i][j]$.',
+  cases: [
+    createCase('worked example', {
+      rowCount: SAMPLE_ROW_COUNT,
+      entries: SAMPLE_ENTRIES,
+      vector: SAMPLE_VECTOR,
+      queries: [
+        [1, 3],
+        [1, 4],
+      ],
+    }),
+    createCase('no entries', {
+      rowCount: 2,
+      entries: [],
+      vector: [1, 2, 3],
+      queries: [[1, 2]],
+    }),
+    createCase('one cell and no queries', {
+      rowCount: 1,
+      entries: [[0, 0, -7]],
+      vector: [3],
+      queries: [],
+    }),
+    createCase('duplicates whose partial sum is zero', {
+      rowCount: 1,
+      entries: [
+        [0, 1, 5],
+        [0, 1, -5],
+        [0, 1, 2],
+      ],
+      vector: [1, 10],
+      queries: [[0, 1]],
+    }),
+    createCase('a lookup does not cross into the next row', {
+      rowCount: 4,
+      entries: [
+        [1, 0, 4],
+        [2, 2, 9],
+      ],
+      vector: [1, 1, 1],
+      queries: [
+        [0, 0],
+        [1, 2],
+        [3, 2],
+      ],
+    }),
+    createCase('64-bit values and products', {
+      rowCount: 2,
+      entries: [
+        [1, 0, -2e9],
+        [0, 1, 2e9],
+        [0, 1, 2e9],
+      ],
+      vector: [1e6, 999_999],
+      queries: [[0, 1]],
+    }),
+    createCase(
+      'small matrix with many duplicates',
+      createRandomData(6, 9, 120),
+    ),
+    createCase('large random matrix', createRandomData(600, 400, 8000)),
+  ],
+});

@@ -1,0 +1,89 @@
+// Macierz rzadka w formacie CSR: budowa, odczyt i mnożenie przez wektor.
+// Wejście: n, m, t, potem t trójek i j v, wektor x, q oraz q par i j.
+// Wyjście: trzy tablice CSR, iloczyn Ax i odczytane elementy.
+'use strict';
+
+const fs = require('node:fs');
+
+function comparePositions(a, b) {
+  return a.row - b.row || a.column - b.column;
+}
+
+class SparseMatrix {
+  constructor(rowCount, entries) {
+    // Wiersz i zajmuje indeksy [rowStarts[i], rowStarts[i + 1]).
+    this.rowStarts = new Array(rowCount + 1).fill(0);
+    this.columns = [];
+    this.values = [];
+    // Po sortowaniu wpisy dotyczące tej samej komórki sąsiadują ze sobą.
+    const sorted = entries.toSorted(comparePositions);
+    let k = 0;
+    while (k < sorted.length) {
+      const first = sorted[k];
+      let value = 0;
+      while (k < sorted.length && comparePositions(first, sorted[k]) === 0) {
+        value += sorted[k++].value;
+      }
+      if (value !== 0) {
+        this.columns.push(first.column);
+        this.values.push(value);
+        this.rowStarts[first.row + 1]++;
+      }
+    }
+    // Sumy prefiksowe zamieniają długości wierszy na ich początki.
+    for (let row = 0; row < rowCount; row++) {
+      this.rowStarts[row + 1] += this.rowStarts[row];
+    }
+  }
+
+  getValue(row, column) {
+    let start = this.rowStarts[row];
+    let end = this.rowStarts[row + 1];
+    while (start < end) {
+      const middle = Math.floor((start + end) / 2);
+      if (this.columns[middle] === column) {
+        return this.values[middle];
+      }
+      if (this.columns[middle] < column) {
+        start = middle + 1;
+      } else {
+        end = middle;
+      }
+    }
+    return 0;
+  }
+
+  multiplyVector(x) {
+    const product = new Array(this.rowStarts.length - 1).fill(0);
+    for (let row = 0; row < product.length; row++) {
+      for (let k = this.rowStarts[row]; k < this.rowStarts[row + 1]; k++) {
+        product[row] += this.values[k] * x[this.columns[k]];
+      }
+    }
+    return product;
+  }
+}
+
+function main() {
+  const tokens = fs.readFileSync(0, 'utf8').trim().split(/\s+/).values();
+  const readNumber = () => Number(tokens.next().value);
+  const rowCount = readNumber();
+  const columnCount = readNumber();
+  const entries = Array.from({length: readNumber()}, () => ({
+    row: readNumber(),
+    column: readNumber(),
+    value: readNumber(),
+  }));
+  const x = Array.from({length: columnCount}, readNumber);
+  const matrix = new SparseMatrix(rowCount, entries);
+  console.log(matrix.rowStarts.join(' '));
+  console.log(matrix.columns.join(' '));
+  console.log(matrix.values.join(' '));
+  console.log(matrix.multiplyVector(x).join(' '));
+  const queryCount = readNumber();
+  for (let i = 0; i < queryCount; i++) {
+    console.log(matrix.getValue(readNumber(), readNumber()));
+  }
+}
+
+main();

@@ -1,0 +1,90 @@
+' Macierz rzadka w formacie CSR: budowa, odczyt i mnożenie przez wektor.
+' Wejście: n, m, t, potem t trójek i j v, wektor x, q oraz q par i j.
+' Wyjście: trzy tablice CSR, iloczyn Ax i odczytane elementy.
+Option Strict On
+Option Infer On
+
+Imports System
+Imports System.Collections.Generic
+Imports System.Linq
+
+Structure Entry
+    Public Row As Integer
+    Public Column As Integer
+    Public Value As Long
+End Structure
+
+Class SparseMatrix
+    ' Wiersz i zajmuje indeksy od RowStarts(i) do RowStarts(i + 1) - 1.
+    Public ReadOnly Property RowStarts As Integer()
+    Public ReadOnly Property Columns As New List(Of Integer)
+    Public ReadOnly Property Values As New List(Of Long)
+
+    Public Sub New(rowCount As Integer, entries As IEnumerable(Of Entry))
+        RowStarts = New Integer(rowCount) {}
+        ' Wpisy dotyczące tej samej komórki tworzą jedną grupę.
+        Dim cells = From entry In entries
+                    Group By entry.Row, entry.Column
+                    Into Value = Sum(entry.Value)
+                    Where Value <> 0
+                    Order By Row, Column
+        For Each cell In cells
+            Columns.Add(cell.Column)
+            Values.Add(cell.Value)
+            RowStarts(cell.Row + 1) += 1
+        Next
+        ' Sumy prefiksowe zamieniają długości wierszy na ich początki.
+        For row As Integer = 0 To rowCount - 1
+            RowStarts(row + 1) += RowStarts(row)
+        Next
+    End Sub
+
+    Public Function GetValue(row As Integer, column As Integer) As Long
+        Dim start As Integer = RowStarts(row)
+        Dim length As Integer = RowStarts(row + 1) - start
+        Dim k As Integer = Columns.BinarySearch(start, length, column, Nothing)
+        Return If(k >= 0, Values(k), 0)
+    End Function
+
+    Public Function MultiplyVector(x As Long()) As Long()
+        Dim rowCount As Integer = RowStarts.Length - 1
+        Dim product(rowCount - 1) As Long
+        For row As Integer = 0 To rowCount - 1
+            For k As Integer = RowStarts(row) To RowStarts(row + 1) - 1
+                product(row) += Values(k) * x(Columns(k))
+            Next
+        Next
+        Return product
+    End Function
+End Class
+
+Module Program
+    Sub Main()
+        Dim tokens As New Queue(Of String)(Console.In.ReadToEnd().Split(
+            Array.Empty(Of Char)(), StringSplitOptions.RemoveEmptyEntries))
+        Dim rowCount As Integer = Integer.Parse(tokens.Dequeue())
+        Dim columnCount As Integer = Integer.Parse(tokens.Dequeue())
+        Dim entryCount As Integer = Integer.Parse(tokens.Dequeue())
+        Dim entries(entryCount - 1) As Entry
+        For k As Integer = 0 To entryCount - 1
+            entries(k).Row = Integer.Parse(tokens.Dequeue())
+            entries(k).Column = Integer.Parse(tokens.Dequeue())
+            entries(k).Value = Long.Parse(tokens.Dequeue())
+        Next
+        Dim x(columnCount - 1) As Long
+        For column As Integer = 0 To columnCount - 1
+            x(column) = Long.Parse(tokens.Dequeue())
+        Next
+        Dim matrix As New SparseMatrix(rowCount, entries)
+        Console.WriteLine(String.Join(" ", matrix.RowStarts))
+        Console.WriteLine(String.Join(" ", matrix.Columns))
+        Console.WriteLine(String.Join(" ", matrix.Values))
+        Console.WriteLine(String.Join(" ", matrix.MultiplyVector(x)))
+        Dim queryCount As Integer = Integer.Parse(tokens.Dequeue())
+        For i As Integer = 1 To queryCount
+            Dim row As Integer = Integer.Parse(tokens.Dequeue())
+            Dim column As Integer = Integer.Parse(tokens.Dequeue())
+            Console.WriteLine(matrix.GetValue(row, column))
+        Next
+    End Sub
+End Module
