@@ -1,4 +1,5 @@
-import {createArticleSnippet, findMatches} from '@core/search/snippets';
+import {findMatches} from '@core/search/findMatches';
+import {createArticleSnippet} from '@core/search/snippets';
 import {stemWord} from '@core/search/stemWord';
 import {splitWords} from '@core/search/tokenize';
 

@@ -3,11 +3,8 @@ import {sortByLanguage, type LanguageId} from '@core/content/languages';
 import type {Article, ArticleSummary} from '@core/content/records';
 import {classifyQuery, MAX_RESULT_COUNT} from '@core/search/limits';
 import type {SearchResult, SearchScope} from '@core/search/records';
-import {
-  createArticleSnippet,
-  createCodeSnippet,
-  findMatches,
-} from '@core/search/snippets';
+import {createArticleSnippet, createCodeSnippet} from '@core/search/snippets';
+import {findMatches} from '@core/search/findMatches';
 import {stemWord} from '@core/search/stemWord';
 import {removeStopWords} from '@core/search/stopWords';
 import {splitWords} from '@core/search/tokenize';

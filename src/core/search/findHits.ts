@@ -6,7 +6,8 @@ import {
   listQueryStems,
   type ParsedQuery,
 } from './queryTerms';
-import {scoreNames, type NameMatch} from './scoreNames';
+import type {SearchResult} from './records';
+import {scoreNames} from './scoreNames';
 import {LANGUAGE_SLOT_COUNT} from './searchSchema';
 
 interface HitRow {
@@ -16,16 +17,11 @@ interface HitRow {
   inboundLinkCount: number;
   /** BM25; more is better. */
   relevance: number;
+  /** For code: a JSON array of indexes into LANGUAGE_IDS. */
+  languageIndexes?: string;
 }
 
-export interface ArticleHit extends NameMatch {
-  articleId: string;
-  title: string;
-}
-
-export interface CodeHit extends ArticleHit {
-  languages: LanguageId[];
-}
+export type Hit = Omit<SearchResult, 'docType'>;
 
 const HIT_COLUMNS = `article_id AS articleId, title, search_article.names,
   inbound_link_count AS inboundLinkCount`;
@@ -39,23 +35,33 @@ const MIN_QUESTION_TERM_COUNT = 2;
 const MIN_PARTIAL_NAME_SCORE = 0.5;
 
 /** Title matches come first. */
-function rankRows<Row extends HitRow>(
-  query: ParsedQuery,
-  rows: Row[],
-): (Row & NameMatch)[] {
+function rankRows(query: ParsedQuery, rows: HitRow[]): Hit[] {
   const maxRelevance = rows.reduce(
     (max, row) => Math.max(max, row.relevance),
     Number.MIN_VALUE,
   );
   return rows
-    .map(row => {
-      const match = scoreNames(query, row.names);
-      const score =
-        match.nameScore +
-        (RELEVANCE_WEIGHT * row.relevance) / maxRelevance +
-        INBOUND_LINK_WEIGHT * Math.log1p(row.inboundLinkCount);
-      return {...row, ...match, score};
-    })
+    .map(
+      ({
+        articleId,
+        title,
+        names,
+        relevance,
+        inboundLinkCount,
+        languageIndexes,
+      }) => {
+        const {isTitleMatch, nameScore} = scoreNames(query, names);
+        const score =
+          nameScore +
+          (RELEVANCE_WEIGHT * relevance) / maxRelevance +
+          INBOUND_LINK_WEIGHT * Math.log1p(inboundLinkCount);
+        const indexes: number[] = JSON.parse(languageIndexes ?? '[]');
+        const languages = LANGUAGE_IDS.filter((_, index) =>
+          indexes.includes(index),
+        );
+        return {articleId, title, isTitleMatch, languages, score};
+      },
+    )
     .sort(
       (first, second) =>
         Number(second.isTitleMatch) - Number(first.isTitleMatch) ||
@@ -78,7 +84,7 @@ function queryArticles(
 export async function findArticleHits(
   database: SqlDatabase,
   query: ParsedQuery,
-): Promise<ArticleHit[]> {
+): Promise<Hit[]> {
   const rows = await queryArticles(database, buildAllTermsExpression(query));
   const hits = rankRows(query, rows);
   const isQuestion =
@@ -106,11 +112,11 @@ export async function findCodeHits(
   database: SqlDatabase,
   query: ParsedQuery,
   language: LanguageId | null,
-): Promise<CodeHit[]> {
+): Promise<Hit[]> {
   const languageCondition = language
     ? `AND rowid % ${LANGUAGE_SLOT_COUNT} = ${LANGUAGE_IDS.indexOf(language)}`
     : '';
-  const rows = await database.query<HitRow & {languageIndexes: string}>(
+  const rows = await database.query<HitRow>(
     `WITH program AS MATERIALIZED (
        SELECT rowid AS id, -bm25(code_search, 4, 1) AS relevance
        FROM code_search WHERE code_search MATCH ? ${languageCondition}
@@ -121,11 +127,5 @@ export async function findCodeHits(
      GROUP BY search_article.rowid`,
     [buildAllTermsExpression(query)],
   );
-  return rankRows(query, rows).map(hit => {
-    const indexes: number[] = JSON.parse(hit.languageIndexes);
-    return {
-      ...hit,
-      languages: LANGUAGE_IDS.filter((_, index) => indexes.includes(index)),
-    };
-  });
+  return rankRows(query, rows);
 }

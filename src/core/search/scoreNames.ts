@@ -48,17 +48,23 @@ export function scoreNames(
   query: ParsedQuery,
   encodedNames: string,
 ): NameMatch {
-  const names = encodedNames.split('|').map(name => name.split(' '));
-  const allStems = names.flat();
+  const allStems = encodedNames.split(/[| ]/);
+  const matchedCount = query.terms.filter(
+    term => getMatchStrength(term, allStems) > 0,
+  ).length;
+  const hasJoinedStem =
+    query.joinedStem !== null && allStems.includes(query.joinedStem);
+  if (matchedCount === 0 && !hasJoinedStem) {
+    return {isTitleMatch: false, nameScore: 0};
+  }
+  const scores = encodedNames
+    .split('|')
+    .map(
+      (name, index) =>
+        scoreName(query, name.split(' ')) * (index === 0 ? 1 : ALIAS_STRENGTH),
+    );
   return {
-    isTitleMatch:
-      query.terms.every(term => getMatchStrength(term, allStems) > 0) ||
-      allStems.some(stem => stem === query.joinedStem),
-    nameScore: Math.max(
-      ...names.map(
-        (stems, index) =>
-          scoreName(query, stems) * (index === 0 ? 1 : ALIAS_STRENGTH),
-      ),
-    ),
+    isTitleMatch: matchedCount === query.terms.length || hasJoinedStem,
+    nameScore: Math.max(...scores),
   };
 }

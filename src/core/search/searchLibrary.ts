@@ -1,12 +1,7 @@
 import type {SqlDatabase} from '@platform/Platform';
 import type {LanguageId} from '../content/languages';
 import {correctSpelling} from './correctSpelling';
-import {
-  findArticleHits,
-  findCodeHits,
-  type ArticleHit,
-  type CodeHit,
-} from './findHits';
+import {findArticleHits, findCodeHits, type Hit} from './findHits';
 import {extractLanguage} from './languageWords';
 import {classifyQuery, MAX_RESULT_COUNT} from './limits';
 import {listQueryStems, parseQuery, type ParsedQuery} from './queryTerms';
@@ -22,7 +17,7 @@ const EMPTY_RESPONSE: SearchResponse = {
 
 function createResult(
   docType: SearchResult['docType'],
-  {articleId, title, isTitleMatch}: ArticleHit,
+  {articleId, title, isTitleMatch}: Hit,
   languages: LanguageId[],
 ): SearchResult {
   return {docType, articleId, title, isTitleMatch, languages};
@@ -41,10 +36,7 @@ function createResponse(
 }
 
 /** One row an article: its programs join its row, or share one of their own. */
-function mergeHits(
-  articleHits: ArticleHit[],
-  codeHits: CodeHit[],
-): SearchResult[] {
+function mergeHits(articleHits: Hit[], codeHits: Hit[]): SearchResult[] {
   const languagesByArticle = new Map(
     codeHits.map(hit => [hit.articleId, hit.languages]),
   );

@@ -1,46 +1,10 @@
-import {foldText} from '../text/foldText';
+import {createMatcher, findMatches} from './findMatches';
 import type {SearchResult, Snippet, TextRange} from './records';
-import {getStemPrefix, stemWord} from './stemWord';
-import {
-  expandWord,
-  hasSymbolName,
-  matchWords,
-  splitWords,
-  type Token,
-} from './tokenize';
+import {stemWord} from './stemWord';
+import {splitWords} from './tokenize';
 
 const CONTEXT_BEFORE = 30;
 const CONTEXT_AFTER = 130;
-
-/** Returns a function that lists a text's matching words and identifier parts. */
-function createMatcher(stems: string[]): (text: string) => Token[] {
-  const prefixes = stems.map(getStemPrefix);
-  // Stemming is the costly step, so text that cannot match is skipped first.
-  function mayMatch(text: string): boolean {
-    const folded = foldText(text).replace(/_/g, '');
-    return (
-      prefixes.some(prefix => folded.includes(prefix)) || hasSymbolName(folded)
-    );
-  }
-  return text =>
-    mayMatch(text)
-      ? [...matchWords(text)]
-          .filter(([rawWord]) => mayMatch(rawWord))
-          .flatMap(({0: rawWord, index}) => expandWord(rawWord, index))
-          .filter(token => stems.includes(stemWord(token.word)))
-      : [];
-}
-
-/** The ranges of the words in `text` that have one of `stems`, in order and without overlaps. */
-export function findMatches(text: string, stems: string[]): TextRange[] {
-  const ranges: TextRange[] = [];
-  for (const {start, end} of createMatcher(stems)(text)) {
-    if (ranges.length === 0 || start >= ranges[ranges.length - 1].end) {
-      ranges.push({start, end});
-    }
-  }
-  return ranges;
-}
 
 function createSnippet(
   text: string,
@@ -81,7 +45,7 @@ export function createArticleSnippet(
   const otherStems = stems.filter(stem => !titleStems.includes(stem));
   const matchText = createMatcher(otherStems);
   if (isTitleMatch) {
-    const alias = aliases.find(name => matchText(name).length > 0);
+    const alias = aliases.find(name => !matchText(name).next().done);
     return createSnippet(alias ? `${alias} · ${summary}` : summary, stems);
   }
   for (const paragraph of [summary, ...bodyText.split('\n')]) {
@@ -96,7 +60,8 @@ export function createArticleSnippet(
 /** Shows the first of the lines that match the most of `stems`. */
 export function createCodeSnippet(code: string, stems: string[]): Snippet {
   const lines = code.split('\n');
-  const matches = lines.map(createMatcher(stems));
+  const matchText = createMatcher(stems);
+  const matches = lines.map(line => [...matchText(line)]);
   const stemCounts = matches.map(
     tokens => new Set(tokens.map(token => stemWord(token.word))).size,
   );

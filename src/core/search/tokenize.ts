@@ -17,7 +17,6 @@ const SYMBOL_NAMES = new Map([
 const WORD_CHARACTER = '[\\wÀ-ÖØ-öø-ɏΑ-ω\\u0300-\\u036f]';
 // In "a*b" and "b+1" the sign is an operator, not part of a name.
 const SYMBOL_NAME = 'c\\+\\+|c#|(?:a\\*|b\\+)(?![\\d(+*=]|[a-z]\\b)';
-const SYMBOL_NAME_PATTERN = new RegExp(SYMBOL_NAME);
 // Polish inflects foreign surnames after an apostrophe: Hoare'a, Grundy'ego.
 const APOSTROPHE_ENDING = "['’`][a-z]{1,3}\\b";
 const TOKEN_PATTERN = new RegExp(
@@ -28,8 +27,9 @@ const TOKEN_PATTERN = new RegExp(
 const COMPOUND_IDENTIFIER = /^\w*(?:[a-z][A-Z]|[^_]_+[^_])\w*$/;
 const IDENTIFIER_PART = /[A-Z]+(?![a-z])\d*|[A-Z]?[a-z]+\d*|\d+/g;
 
-export function hasSymbolName(foldedText: string): boolean {
-  return SYMBOL_NAME_PATTERN.test(foldedText);
+/** `c++` for the stem of `cpp`, and undefined for an ordinary stem. */
+export function getSymbolSpelling(stem: string): string | undefined {
+  return [...SYMBOL_NAMES].find(([, name]) => name === stem)?.[0];
 }
 
 /** Finds the words of `text` as they are written. */

@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {LANGUAGES, type LanguageId} from '@core/content/languages';
 import type {SearchResult} from '@core/search/records';
-import {findMatches} from '@core/search/snippets';
+import {findMatches} from '@core/search/findMatches';
 import {AppText} from '@shared/components/AppText';
 import {Card} from '@shared/components/Card';
 import {IconBadge} from '@shared/components/IconBadge';
