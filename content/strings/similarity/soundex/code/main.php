@@ -1,0 +1,44 @@
+<?php
+// Soundex: zamienia nazwisko na kod fonetyczny z litery i trzech cyfr.
+// Wejście: q, a potem q niepustych nazwisk z liter A–Z dowolnej wielkości.
+// Wyjście: kod każdego nazwiska w osobnym wierszu.
+declare(strict_types=1);
+
+const CODE_LENGTH = 4;
+// Cyfry liter od A do Z. Zero oznacza literę spoza sześciu grup.
+const DIGITS = '01230120022455012623010202';
+
+function getDigit(string $letter): string
+{
+    return DIGITS[ord($letter) - ord('A')];
+}
+
+// Nazwę `soundex` nosi już funkcja wbudowana w PHP.
+function encodeSoundex(string $name): string
+{
+    $code = strtoupper($name[0]);
+    $previous = getDigit($code);
+    for ($i = 1; $i < strlen($name) && strlen($code) < CODE_LENGTH; $i++) {
+        $letter = strtoupper($name[$i]);
+        // H i W, inaczej niż samogłoski, nie przerywają serii.
+        if ($letter === 'H' || $letter === 'W') {
+            continue;
+        }
+        $digit = getDigit($letter);
+        if ($digit !== '0' && $digit !== $previous) {
+            $code .= $digit;
+        }
+        $previous = $digit;
+    }
+    return str_pad($code, CODE_LENGTH, '0');
+}
+
+function main(): void
+{
+    [$q] = fscanf(STDIN, '%d');
+    for ($i = 0; $i < $q; $i++) {
+        echo encodeSoundex(trim(fgets(STDIN))), PHP_EOL;
+    }
+}
+
+main();
