@@ -14,14 +14,14 @@ const GENERIC_WORDS = new Set([
 
 /**
  * Lists what an article may be called, each name as folded words, the title
- * first: the title, its parts around a colon or brackets, the aliases and the id.
+ * first: the title, its parts around a colon, brackets or "i", the aliases and the id.
  */
 export function listArticleNames(
   id: string,
   title: string,
   aliases: string[],
 ): string[][] {
-  const titleParts = title.split(/[:()]/);
+  const titleParts = title.split(/[:()]|\si\s/);
   const otherNames = [...aliases, id].map(splitWords);
   const fullNames = [
     ...[title, ...titleParts].map(splitWords),

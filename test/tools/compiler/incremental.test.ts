@@ -210,6 +210,7 @@ describe('the output', () => {
     await library.compileContent();
     expect(fs.readdirSync(library.outputDirectory)).toEqual([
       'library.db',
+      'licenses.json',
       'manifest.json',
     ]);
   });
