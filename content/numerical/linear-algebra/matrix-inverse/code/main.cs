@@ -1,0 +1,69 @@
+// Macierz odwrotna: wyznacza ją metodą Gaussa-Jordana.
+// Wejście: n, potem n wierszy po n liczb rzeczywistych.
+// Wyjście: wiersze macierzy odwrotnej albo BRAK dla macierzy osobliwej.
+#nullable enable
+using System;
+using System.Globalization;
+using System.Linq;
+
+static class Program
+{
+    // Element główny o mniejszym module uznajemy za zero.
+    const double Epsilon = 1e-9;
+
+    // Dla macierzy osobliwej zwraca `null`.
+    static double[][]? InvertMatrix(double[][] matrix)
+    {
+        int n = matrix.Length;
+        // Z prawej strony dopisujemy macierz jednostkową.
+        var a = new double [n][];
+        for (int i = 0; i < n; i++)
+        {
+            a[i] = new double[2 * n];
+            matrix[i].CopyTo(a[i], 0);
+            a[i][n + i] = 1.0;
+        }
+        for (int k = 0; k < n; k++)
+        {
+            var candidates = Enumerable.Range(k, n - k);
+            int pivotRow = candidates.MaxBy(i => Math.Abs(a[i][k]));
+            double pivot = a[pivotRow][k];
+            if (Math.Abs(pivot) < Epsilon)
+            {
+                return null;
+            }
+            (a[k], a[pivotRow]) = (a[pivotRow], a[k]);
+            a[k] = Array.ConvertAll(a[k], value => value / pivot);
+            // Zerujemy kolumnę zarówno pod przekątną, jak i nad nią.
+            foreach (double[] row in a.Where(other => other != a[k]))
+            {
+                double multiplier = row[k];
+                for (int j = k; j < 2 * n; j++)
+                {
+                    row[j] -= multiplier * a[k][j];
+                }
+            }
+        }
+        return Array.ConvertAll(a, row => row.Skip(n).ToArray());
+    }
+
+    static void Main()
+    {
+        CultureInfo.CurrentCulture = CultureInfo.InvariantCulture;
+        string input = Console.In.ReadToEnd();
+        string[] tokens = input.Split().Where(token => token != "").ToArray();
+        int n = int.Parse(tokens[0]);
+        var matrix = tokens.Skip(1).Select(double.Parse).Chunk(n).ToArray();
+        var inverse = InvertMatrix(matrix);
+        if (inverse is null)
+        {
+            Console.WriteLine("BRAK");
+            return;
+        }
+        foreach (double[] row in inverse)
+        {
+            var entries = row.Select(value => value.ToString("F6"));
+            Console.WriteLine(string.Join(" ", entries));
+        }
+    }
+}
