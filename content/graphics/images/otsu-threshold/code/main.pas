@@ -1,0 +1,74 @@
+// Metoda Otsu: dobiera próg i zamienia obraz na czarno-biały.
+// Wejście: obraz w tekstowym formacie PGM (P2), bez komentarzy.
+// Wyjście: czarno-biały obraz PGM z progiem t w komentarzu.
+program Main;
+
+{$mode objfpc}{$H+}
+
+type
+  THistogram = array[Byte] of Int64;
+
+function FindOtsuThreshold(const Pixels: array of Byte): Integer;
+var
+  Histogram: THistogram;
+  TotalSum, DarkCount, DarkSum, LightCount, LightSum: Int64;
+  Difference, Score, BestScore: Double;
+  Value, T: Byte;
+begin
+  Histogram := Default(THistogram);
+  TotalSum := 0;
+  for Value in Pixels do
+  begin
+    Inc(Histogram[Value]);
+    Inc(TotalSum, Value);
+  end;
+  DarkCount := 0;
+  DarkSum := 0;
+  BestScore := 0;
+  Result := 0;
+  for T := 0 to High(Histogram) do
+  begin
+    // Klasa ciemna obejmuje jasności od 0 do T włącznie.
+    Inc(DarkCount, Histogram[T]);
+    Inc(DarkSum, T * Histogram[T]);
+    LightCount := Length(Pixels) - DarkCount;
+    LightSum := TotalSum - DarkSum;
+    if (DarkCount = 0) or (LightCount = 0) then
+      Continue;
+    // Kwadrat tej różnicy może nie zmieścić się w 64 bitach.
+    Difference := DarkCount * LightSum - LightCount * DarkSum;
+    Score := Sqr(Difference) / (DarkCount * LightCount);
+    if Score > BestScore then
+    begin
+      BestScore := Score;
+      Result := T;
+    end;
+  end;
+end;
+
+var
+  Signature: string[2];
+  Pixels: array of Byte;
+  Width, Height, MaxValue, Threshold, I: Integer;
+begin
+  Read(Signature, Width, Height, MaxValue);
+  SetLength(Pixels, Width * Height);
+  for I := 0 to High(Pixels) do
+    Read(Pixels[I]);
+  Threshold := FindOtsuThreshold(Pixels);
+  WriteLn(Signature);
+  WriteLn('# t = ', Threshold);
+  WriteLn(Width, ' ', Height);
+  WriteLn(MaxValue);
+  for I := 0 to High(Pixels) do
+  begin
+    if Pixels[I] <= Threshold then
+      Write(0)
+    else
+      Write(MaxValue);
+    if (I + 1) mod Width = 0 then
+      WriteLn
+    else
+      Write(' ');
+  end;
+end.
