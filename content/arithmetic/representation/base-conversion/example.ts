@@ -127,13 +127,14 @@ function drawState(
 }
 
 export default defineExample({
-  title: 'Zamiana systemów liczbowych',
+  title: 'Systemy liczbowe',
   fields: {
     numeral: defineTextField({
       label: 'Zapis liczby',
       default: '754',
       maxLength: 16,
       alphabet: `${DIGITS}-`,
+      hint: 'Najwyżej 16 znaków, na przykład 754 albo −FF.',
     }),
     sourceBase: defineIntegerField({
       label: 'Podstawa p tego zapisu',

@@ -150,6 +150,7 @@ function drawState({operands, resultBits, sourcePosition}: State): Drawing {
     label,
     values: formatBits(value, BIT_COUNT),
     indexes: row === 0 && BIT_POSITIONS.map(String),
+    indexSide: 'top' as const,
     tones: (index: number): Tone =>
       BIT_POSITIONS[index] === sourcePosition ? 'primary' : 'neutral',
   }));
