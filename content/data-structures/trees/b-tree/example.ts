@@ -131,7 +131,7 @@ export default defineExample({
     'schodź od korzenia w stronę x',
     '  wstawianie: przed pełnym węzłem',
     '    podziel go',
-    '  usuwanie: zastąp x sąsiednim kluczem',
+    '  usuwanie: zastąp x spoza liścia',
     '  usuwanie: przed minimalnym węzłem',
     '    pożycz klucz od jego brata',
     '    albo scal go z bratem',

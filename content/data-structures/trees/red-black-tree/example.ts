@@ -75,7 +75,7 @@ function describeState({operation, event}: State): string {
     case 'blackenRoot':
       return `Korzeń ${key} malujemy na czarno.`;
     case 'replace':
-      return `Węzeł z kluczem ${key} miał dwoje dzieci. Jego miejsce zajmuje następnik ${event.successor}, a usuniemy dawny węzeł następnika.`;
+      return `Węzeł z kluczem ${key} miał dwoje dzieci. Zamieniamy ${key} z następnikiem ${event.successor} i usuwamy z nowego miejsca.`;
     case 'promote':
       return `Węzeł ${key} ma jedno dziecko, ${event.child}. Zajmie ono jego miejsce i stanie się czarne.`;
     case 'deficit':
@@ -151,7 +151,7 @@ export default defineExample({
     'usuwanie: weź x lub jego następnik',
     '  U1 czerwony brat: podnieś go',
     '  U2 czarne dzieci brata: przemaluj',
-    '  U3 bliższe czerwone: podnieś je',
+    '  U3 tylko bliższe czerwone: podnieś',
     '  U4 dalsze czerwone: podnieś brata',
     '  wytnij węzeł',
   ],

@@ -129,21 +129,18 @@ export default defineExample({
     }),
     history: defineOperationsField({
       parameters: {
-        u: defineElementField('Element u', 2),
-        v: defineElementField('Element v', 6),
+        u: defineElementField('Element u', 3),
+        v: defineElementField('Element v', 5),
       },
       operations: {
         unite: {label: 'Połącz', parameters: ['u', 'v']},
         query: {label: 'Sprawdź', parameters: ['u', 'v']},
       },
-      default: SAMPLE_STEPS[0],
+      default: [...SAMPLE_STEPS.flat(), SAMPLE_QUERY],
     }),
   },
   presets: {
-    'Siedem mostów': {
-      size: SAMPLE_SIZE,
-      history: [...SAMPLE_STEPS.flat(), SAMPLE_QUERY],
-    },
+    'Cztery pary': {size: SAMPLE_SIZE, history: SAMPLE_STEPS[0]},
     Cykl: {size: 4, history: createUnions([1, 0], [2, 1], [3, 2], [0, 3])},
   },
   random: (random, {size}) => ({
