@@ -32,7 +32,7 @@ function createCase(
 
 export default defineCases({
   input:
-    'Liczba pojazdów $n$ (od 0 do $10^5$) i limit kursów $k \\ge 1$, a potem $n$ całkowitych mas od 1 do $10^9$.',
+    'Liczba pojazdów $n$ (od 0 do $10^5$) i limit kursów $k$ (od 1 do $10^9$), a potem $n$ całkowitych mas od 1 do $10^9$.',
   output:
     'Najmniejsza wystarczająca ładowność promu. Dla pustej kolejki jest to 0.',
   cases: [
@@ -41,6 +41,7 @@ export default defineCases({
     createCase('one vehicle', [5], 1),
     createCase('answer equals the maximum weight', [1, 9], 2),
     createCase('more trips than vehicles', [4, 4, 4], 7),
+    {name: 'maximum trip limit', input: '3 1000000000\n2 9 4\n', expected: '9'},
     createCase('one trip above 32 bits', [1e9, 1e9, 1e9, 1e9, 1e9], 1),
     createCase('small random weights', random.integers(60, 1, 20), 17),
     createCase('1,000 large weights', random.integers(1000, 1, 1e9), 9),

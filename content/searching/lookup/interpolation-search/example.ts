@@ -69,7 +69,10 @@ function describeState(
         message: `Fragment zaczyna się od klucza ${keyLabel}, więc wynikiem jest indeks ${left}.`,
       };
     case 'finish': {
-      const result = `Wynik to ${formatDecimal(found)}.`;
+      const result =
+        found === -1
+          ? 'Trafienia nie było, więc wynik to −1.'
+          : `Wynikiem jest zapamiętany indeks ${found}.`;
       return left > right
         ? {line: 10, message: `Fragment jest pusty. ${result}`}
         : {

@@ -72,7 +72,7 @@ function createCallStep({values, k, pivot}: Call, depth: number): FigureStep {
     drawArray(group, {
       indexes: false,
       tones: group.map(getTone),
-      cellWidth: 28,
+      cellWidth: 25,
       cellHeight: 28,
       origin: {
         x: GROUP_SPACING.x * (index % GROUPS_PER_ROW),

@@ -23,7 +23,7 @@ function createCase(
 
 export default defineCases({
   input:
-    'Liczby całkowite $x_0$, $c$ i $m$, gdzie $1 \\le m \\le 10^9$, a $x_0$ oraz $c$ leżą między $0$ a $m - 1$. Program bada ciąg o początku $x_0$ i funkcji $f(x) = (x^2 + c) \\bmod m$.',
+    'Liczby całkowite $x_0$, $c$ i $m$, gdzie $1 \\le m \\le 10^9$, a $x_0$ oraz $c$ leżą między $0$ a $m - 1$. Program bada ciąg o początku $x_0$ i funkcji $f(x) = (x^2 + c) \\bmod m$. Dla niektórych danych, na przykład `2 0 999999503`, cykl ma setki milionów wyrazów i obliczenia trwają długo.',
   output: 'Długość ogona $\\mu$ i długość cyklu $\\lambda$, oddzielone spacją.',
   cases: [
     createCase('worked example', 4n, 2n, 41n),
