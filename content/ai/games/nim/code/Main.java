@@ -1,0 +1,81 @@
+// Nim i liczby Grundy'ego: znajduje wygrywający ruch w grze w zapałki.
+// Wejście: k i k dozwolonych ruchów (k = 0 to Nim), q, q razy n i n stosów.
+// Wyjście: dla każdej pozycji numer stosu i liczba zapałek albo BRAK.
+import java.util.Arrays;
+import java.util.BitSet;
+import java.util.Optional;
+import java.util.Scanner;
+
+public class Main {
+    record Move(int pileIndex, int count) {}
+
+    static Optional<Move> findNimMove(int[] piles) {
+        int nimSum = Arrays.stream(piles).reduce(0, (sum, size) -> sum ^ size);
+        for (int i = 0; i < piles.length; i++) {
+            int target = piles[i] ^ nimSum;
+            if (target < piles[i]) {
+                return Optional.of(new Move(i, piles[i] - target));
+            }
+        }
+        return Optional.empty();
+    }
+
+    static int[] computeGrundyNumbers(int[] allowedCounts, int maxSize) {
+        int[] grundy = new int[maxSize + 1];
+        BitSet reachable = new BitSet();
+        for (int size = 0; size <= maxSize; size++) {
+            reachable.clear();
+            for (int count : allowedCounts) {
+                if (count <= size) {
+                    reachable.set(grundy[size - count]);
+                }
+            }
+            grundy[size] = reachable.nextClearBit(0);
+        }
+        return grundy;
+    }
+
+    static Optional<Move> findGrundyMove(int[] piles, int[] allowedCounts) {
+        int maxSize = Arrays.stream(piles).max().orElse(0);
+        int[] grundy = computeGrundyNumbers(allowedCounts, maxSize);
+        // Gramy w Nim na liczbach Grundy'ego, potem szukamy prawdziwego ruchu.
+        int[] values = Arrays.stream(piles).map(size -> grundy[size]).toArray();
+        return findNimMove(values).map(nimMove -> {
+            int size = piles[nimMove.pileIndex()];
+            int target = grundy[size] - nimMove.count();
+            // Z definicji mex każda mniejsza wartość jest osiągalna.
+            int winningCount =
+                Arrays.stream(allowedCounts)
+                    .filter(count -> count <= size)
+                    .filter(count -> grundy[size - count] == target)
+                    .findFirst()
+                    .orElseThrow();
+            return new Move(nimMove.pileIndex(), winningCount);
+        });
+    }
+
+    static int[] readList(Scanner scanner) {
+        int[] list = new int[scanner.nextInt()];
+        for (int i = 0; i < list.length; i++) {
+            list[i] = scanner.nextInt();
+        }
+        return list;
+    }
+
+    static String formatMove(Move move) {
+        return move.pileIndex() + " " + move.count();
+    }
+
+    public static void main(String[] args) {
+        Scanner scanner = new Scanner(System.in);
+        int[] allowedCounts = readList(scanner);
+        int q = scanner.nextInt();
+        for (int i = 0; i < q; i++) {
+            int[] piles = readList(scanner);
+            Optional<Move> move = allowedCounts.length == 0
+                                      ? findNimMove(piles)
+                                      : findGrundyMove(piles, allowedCounts);
+            System.out.println(move.map(Main::formatMove).orElse("BRAK"));
+        }
+    }
+}
