@@ -10,6 +10,7 @@ import {traceExtendedEuclid, type Row} from './algorithm';
 
 const MAX_VALUE = 9999;
 const VISIBLE_ROW_COUNT = 6;
+const QUOTIENT_COLUMN = 0;
 const VARIABLE_NAMES = ['u', 'v', 'w'];
 const VARIABLE_TONES: Tone[] = ['primary', 'accent', 'warning'];
 
@@ -46,10 +47,14 @@ function drawState({rows, previousIndex, isFinished}: State): Drawing {
       rowHeaders: visibleRows.map(
         (_, row) => VARIABLE_NAMES[row - previousRow] ?? '',
       ),
-      tones: row =>
-        isFinished
+      tones(row, column) {
+        if (column === QUOTIENT_COLUMN) {
+          return null;
+        }
+        return isFinished
           ? row === previousRow && 'success'
-          : VARIABLE_TONES[row - previousRow],
+          : VARIABLE_TONES[row - previousRow];
+      },
       cellWidth: 68,
       cellHeight: 32,
     },

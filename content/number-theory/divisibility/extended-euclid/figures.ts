@@ -10,6 +10,7 @@ import {traceExtendedEuclid} from './algorithm';
 
 const A = 26;
 const B = 7;
+const QUOTIENT_COLUMN = 0;
 
 interface Call {
   a: number;
@@ -45,7 +46,8 @@ function drawTrace(): Drawing {
     ]),
     {
       headers: ['iloraz q', 'reszta r', 'x', 'y', `${A} · x + ${B} · y`],
-      tones: row => row === rows.length - 2 && 'success',
+      tones: (row, column) =>
+        row === rows.length - 2 && column !== QUOTIENT_COLUMN && 'success',
     },
   );
   return addLegend(table, [{tone: 'success', label: 'wynik'}]);

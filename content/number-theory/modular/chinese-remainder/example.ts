@@ -113,7 +113,7 @@ function* explainMerge(state: State, merge: Merge): Steps<State> {
     state.status = 'contradiction';
     yield {
       state,
-      line: 5,
+      line: [5, 6],
       message: `Liczba g = ${gcd} nie dzieli d = ${difference}, więc żadne k nie da reszty ${target}. Układ jest sprzeczny.`,
     };
     return;
@@ -122,13 +122,13 @@ function* explainMerge(state: State, merge: Merge): Steps<State> {
   state.status = 'found';
   yield {
     state,
-    line: [6, 7],
+    line: [7, 8],
     message: `Reszty powtarzają się z okresem t = ${factor}. Właściwą daje k = (${coefficient} · ${difference / gcd}) mod ${factor} = ${stepCount}.`,
   };
   state.solutions.push(solution);
   yield {
     state,
-    line: [8, 9],
+    line: [9, 10],
     message: `Teraz x = ${previous.remainder} + ${stepCount} · ${previous.modulus} = ${solution.remainder} oraz M = ${previous.modulus} · ${factor} = ${solution.modulus}.`,
     counters: {x: solution.remainder, M: solution.modulus},
   };
@@ -163,7 +163,8 @@ export default defineExample({
     'dla każdej pary (a, m) wykonuj',
     '  (g, u) ← euklides(M, m)',
     '  d ← (a − x) mod m',
-    '  jeżeli d mod g ≠ 0 to zwróć brak',
+    '  jeżeli d mod g ≠ 0 to',
+    '    zwróć brak',
     '  t ← m div g',
     '  k ← (u · (d div g)) mod t',
     '  x ← x + k · M',
@@ -189,7 +190,7 @@ export default defineExample({
     state.current = null;
     yield {
       state,
-      line: 10,
+      line: 11,
       message: `Najmniejsze nieujemne rozwiązanie to ${remainder}, a następne pojawiają się co ${modulus}.`,
     };
   },

@@ -24,7 +24,7 @@ function createCase(
 
 export default defineCases({
   input:
-    'Trzy liczby całkowite: podstawa $a$ ($|a| \\le 2 \\cdot 10^9$), wykładnik $b$ od 0 do $10^{18}$ i moduł $m$ od 1 do $2 \\cdot 10^9$.',
+    'Trzy liczby całkowite: podstawa $a$ od $-2 \\cdot 10^9$ do $2 \\cdot 10^9$, wykładnik $b$ od 0 do $10^{18}$ i moduł $m$ od 1 do $2 \\cdot 10^9$.',
   output: 'Nieujemna reszta $a^b \\bmod m$.',
   cases: [
     createCase('worked example', [7n, 45n, 1000n]),
