@@ -8,20 +8,16 @@ function createRange(start: number, length: number): number[] {
 
 function drawPermutation(prime: number, base: number): Drawing {
   const residues = createRange(1, prime - 1);
-  return drawArrayRows(
-    [
-      {label: 'x', values: residues},
-      {label: `${base}x mod ${prime}`, values: residues, tone: 'primary'},
-    ],
+  const products = residues.map(residue => base * residue);
+  return drawArrayRows([
+    {label: 'x', values: residues, tone: 'primary'},
+    {label: `${base}x`, values: products},
     {
-      rowGap: 72,
-      arrows: residues.map(residue => ({
-        from: [0, residue - 1],
-        to: [1, ((base * residue) % prime) - 1],
-        tone: 'primary',
-      })),
+      label: `${base}x mod ${prime}`,
+      values: products.map(product => product % prime),
+      tone: 'primary',
     },
-  );
+  ]);
 }
 
 function isLiar(base: number, n: number): boolean {
