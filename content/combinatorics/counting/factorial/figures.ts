@@ -6,7 +6,9 @@ import {
   drawTextBox,
   drawTree,
   getAnchorPoint,
+  inflateBox,
   overlay,
+  reserveSpace,
   type Drawing,
 } from '@kit';
 
@@ -85,7 +87,7 @@ function drawTrace(): Drawing {
   );
 }
 
-export const routes = drawTree<string>('', {
+const routeTree = drawTree<string>('', {
   children: route =>
     ADDRESSES.filter(address => !route.includes(address)).map(
       address => route + address,
@@ -93,8 +95,14 @@ export const routes = drawTree<string>('', {
   labels: route => route || 'baza',
   shapes: 'box',
   tones: route => route.length === ADDRESSES.length && 'success',
-  levelNotes: ['', '3', '3 · 2', '3 · 2 · 1'],
+  levelNotes: ['', '3', '3·2', '3·2·1'],
 });
+
+// The margin keeps the longest level note from being clipped.
+export const routes = overlay(
+  routeTree,
+  reserveSpace(inflateBox(routeTree.bounds, 6)),
+);
 
 export const flowchart = drawFlowchart([
   {input: 'n'},

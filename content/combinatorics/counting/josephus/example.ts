@@ -72,10 +72,11 @@ function* runSimulation(n: number, k: number): Steps<State> {
       };
       return;
     }
+    const startingPerson = circle[startIndex % circle.length];
     yield {
       state: {...ring, person, role: 'eliminated'},
       line: 4,
-      message: `i = (${startIndex} + ${k} − 1) mod ${circle.length} = ${index}. Ten indeks ma teraz osoba ${person}.`,
+      message: `Liczymy od osoby ${startingPerson} i kończymy na osobie ${person}. Jej indeks to (${startIndex} + ${k} − 1) mod ${circle.length} = ${index}.`,
     };
     eliminated.push(person);
     const nextPerson = circle[(index + 1) % circle.length];

@@ -30,7 +30,8 @@ function createCase(
 }
 
 export default defineCases({
-  input: 'Liczba punktów $n \\ge 1$ i ziarno od 1 do $2^{31} - 2$.',
+  input:
+    'Liczba punktów $n$ od 1 do $10^9$ i ziarno od 1 do $2^{31} - 2$. Po nieco ponad miliardzie punktów generator zacząłby je powtarzać.',
   output: 'Przybliżenie liczby $\\pi$ z sześcioma cyframi po kropce.',
   tolerance: 1e-6,
   cases: [

@@ -7,7 +7,7 @@ public class Main {
     // Typ `long` mieści silnie do 20! włącznie.
     static long factorial(int n) {
         long product = 1;
-        // Po obrocie z licznikiem i iloczyn jest równy i!.
+        // Po każdym obrocie iloczyn jest równy i!.
         for (int i = 2; i <= n; i++) {
             product *= i;
         }

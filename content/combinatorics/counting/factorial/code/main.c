@@ -9,7 +9,7 @@
 
 long long factorial(int n) {
     long long product = 1;
-    // Po obrocie z licznikiem i iloczyn jest równy i!.
+    // Po każdym obrocie iloczyn jest równy i!.
     for (int i = 2; i <= n; i++) {
         product *= i;
     }

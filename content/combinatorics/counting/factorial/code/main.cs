@@ -9,7 +9,7 @@ static class Program
     static long Factorial(int n)
     {
         long product = 1;
-        // Po obrocie z licznikiem i iloczyn jest równy i!.
+        // Po każdym obrocie iloczyn jest równy i!.
         for (int i = 2; i <= n; i++)
         {
             product = checked(product * i);

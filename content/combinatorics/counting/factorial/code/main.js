@@ -8,7 +8,7 @@ const fs = require('node:fs');
 // Wynik jest typu BigInt, bo już 19! przekracza 2^53.
 function factorial(n) {
   let product = 1n;
-  // Po obrocie z licznikiem i iloczyn jest równy i!.
+  // Po każdym obrocie iloczyn jest równy i!.
   for (let i = 2; i <= n; i++) {
     product *= BigInt(i);
   }

@@ -11,7 +11,7 @@ var
   I: Integer;
 begin
   Result := 1;
-  // Po obrocie z licznikiem I iloczyn jest równy I!.
+  // Po każdym obrocie iloczyn jest równy I!.
   for I := 2 to N do
     Result := Result * I;
 end;

@@ -8,7 +8,7 @@ declare(strict_types=1);
 function factorial(int $n): int
 {
     $product = 1;
-    // Po obrocie z licznikiem i iloczyn jest równy i!.
+    // Po każdym obrocie iloczyn jest równy i!.
     for ($i = 2; $i <= $n; $i++) {
         $product *= $i;
     }

@@ -5,7 +5,7 @@
 
 def factorial(n: int) -> int:
     product = 1
-    # Po obrocie z licznikiem i iloczyn jest równy i!.
+    # Po każdym obrocie iloczyn jest równy i!.
     for i in range(2, n + 1):
         product *= i
     return product

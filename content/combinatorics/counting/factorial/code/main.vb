@@ -9,7 +9,7 @@ Module Program
     ' Dla n > 20 mnożenie przepełnia typ Long i zgłasza wyjątek.
     Function Factorial(n As Integer) As Long
         Dim product As Long = 1
-        ' Po obrocie z licznikiem i iloczyn jest równy i!.
+        ' Po każdym obrocie iloczyn jest równy i!.
         For i As Integer = 2 To n
             product *= i
         Next

@@ -10,7 +10,7 @@ public class Main {
         }
         long previous = 0;
         long current = 1;
-        // Po obrocie z licznikiem i zmienne przechowują F(i - 1) oraz F(i).
+        // Po każdym obrocie zmienne przechowują F(i - 1) oraz F(i).
         for (int i = 2; i <= n; i++) {
             long sum = previous + current;
             previous = current;

@@ -10,7 +10,7 @@ long long fibonacci(int n) {
     }
     long long previous = 0;
     long long current = 1;
-    // Po obrocie z licznikiem i zmienne przechowują F(i - 1) oraz F(i).
+    // Po każdym obrocie zmienne przechowują F(i - 1) oraz F(i).
     for (int i = 2; i <= n; ++i) {
         const long long sum = previous + current;
         previous = current;

@@ -13,7 +13,7 @@ static class Program
         }
         long previous = 0;
         long current = 1;
-        // Po obrocie z licznikiem i zmienne przechowują F(i - 1) oraz F(i).
+        // Po każdym obrocie zmienne przechowują F(i - 1) oraz F(i).
         for (int i = 2; i <= n; i++)
         {
             (previous, current) = (current, previous + current);

@@ -12,7 +12,7 @@ function fibonacci(n) {
   }
   let previous = 0n;
   let current = 1n;
-  // Po obrocie z licznikiem i zmienne przechowują F(i - 1) oraz F(i).
+  // Po każdym obrocie zmienne przechowują F(i - 1) oraz F(i).
   for (let i = 2; i <= n; i++) {
     [previous, current] = [current, previous + current];
   }

@@ -14,7 +14,7 @@ begin
     Exit(0);
   Previous := 0;
   Current := 1;
-  // Po obrocie z licznikiem I zmienne przechowują F(I - 1) oraz F(I).
+  // Po każdym obrocie zmienne przechowują F(I - 1) oraz F(I).
   for I := 2 to N do
   begin
     Sum := Previous + Current;

@@ -11,7 +11,7 @@ function fibonacci(int $n): int
     }
     $previous = 0;
     $current = 1;
-    // Po obrocie z licznikiem i zmienne przechowują F(i - 1) oraz F(i).
+    // Po każdym obrocie zmienne przechowują F(i - 1) oraz F(i).
     for ($i = 2; $i <= $n; $i++) {
         [$previous, $current] = [$current, $previous + $current];
     }

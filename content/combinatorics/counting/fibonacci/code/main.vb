@@ -12,7 +12,7 @@ Module Program
         End If
         Dim previous As Long = 0
         Dim current As Long = 1
-        ' Po obrocie z licznikiem i zmienne przechowują F(i - 1) oraz F(i).
+        ' Po każdym obrocie zmienne przechowują F(i - 1) oraz F(i).
         For i As Integer = 2 To n
             Dim sum As Long = previous + current
             previous = current
