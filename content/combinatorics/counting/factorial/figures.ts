@@ -1,4 +1,5 @@
 import {
+  addPadding,
   drawArrayRows,
   drawArrow,
   drawFlowchart,
@@ -6,9 +7,7 @@ import {
   drawTextBox,
   drawTree,
   getAnchorPoint,
-  inflateBox,
   overlay,
-  reserveSpace,
   type Drawing,
 } from '@kit';
 
@@ -98,11 +97,8 @@ const routeTree = drawTree<string>('', {
   levelNotes: ['', '3', '3·2', '3·2·1'],
 });
 
-// The margin keeps the longest level note from being clipped.
-export const routes = overlay(
-  routeTree,
-  reserveSpace(inflateBox(routeTree.bounds, 6)),
-);
+// The padding keeps the longest level note from being clipped.
+export const routes = addPadding(routeTree, 6, 0);
 
 export const flowchart = drawFlowchart([
   {input: 'n'},
