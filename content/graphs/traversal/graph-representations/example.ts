@@ -19,6 +19,7 @@ import {
 } from '@player';
 import {SAMPLE_GRAPH, buildRepresentations, type State} from './algorithm';
 
+const MAX_VERTICES = 6;
 const MAX_LIST_LENGTH = 6;
 const CELL_SIZE = {cellWidth: 21, cellHeight: 21};
 
@@ -106,10 +107,11 @@ export default defineExample({
   fields: {
     graph: defineGraphField({
       label: 'Krawędzie',
+      hint: `Krawędzie oddzielone średnikami: początek, koniec. Strzałki liczą się tylko w grafie skierowanym. Limit wierzchołków: ${MAX_VERTICES}.`,
       default: SAMPLE_GRAPH,
       directed: true,
       multigraph: true,
-      maxVertices: 6,
+      maxVertices: MAX_VERTICES,
       maxEdges: 15,
     }),
     isDirected: defineToggleField({label: 'Graf skierowany', default: false}),

@@ -14,10 +14,12 @@ static class Program
 
     static List<int>[] CreateGraph(int n)
     {
-        return Enumerable.Range(0, n)
-            .Select(
-                _ => new List<int>())
-            .ToArray();
+        var graph = new List<int>[n];
+        for (int v = 0; v < n; v++)
+        {
+            graph[v] = new List<int>();
+        }
+        return graph;
     }
 
     // Na szczycie stosu leży wierzchołek opuszczony jako ostatni.
