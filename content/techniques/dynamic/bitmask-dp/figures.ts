@@ -1,5 +1,6 @@
 import {
   addLegend,
+  addPadding,
   drawArrayRows,
   drawLine,
   drawRect,
@@ -29,6 +30,7 @@ const BIT_COUNT = STROKES.length;
 const STATE_SIZE = {width: 46, height: 38};
 const COLUMN_STEP = 54;
 const ROW_STEP = 74;
+const LABEL_PADDING = 10;
 
 const {bestCosts, tasks} = assignTasks(TIMES);
 const masks = [...bestCosts.keys()];
@@ -44,11 +46,15 @@ function createMaskRow(mask: number, prefix: string, tone: Tone): ArrayRow {
   };
 }
 
-export const bitRemoval = drawArrayRows([
-  {...createMaskRow(0b1011, '', 'primary'), indexes: [3, 2, 1, 0]},
-  createMaskRow(0b0010, 'xor ', 'danger'),
-  createMaskRow(0b1011 ^ 0b0010, 'daje ', 'primary'),
-]);
+export const bitRemoval = addPadding(
+  drawArrayRows([
+    {...createMaskRow(0b1011, '', 'primary'), indexes: [3, 2, 1, 0]},
+    createMaskRow(0b0010, 'xor ', 'danger'),
+    createMaskRow(0b1011 ^ 0b0010, 'daje ', 'primary'),
+  ]),
+  LABEL_PADDING,
+  0,
+);
 
 export const timeTable = addLegend(
   drawTable(

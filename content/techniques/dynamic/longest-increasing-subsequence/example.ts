@@ -127,7 +127,7 @@ export default defineExample({
   pseudocode: [
     'm ← 0',
     'dla i = 0, 1, …, n − 1 wykonuj',
-    '  k ← liczba końcówek < a[i]',
+    '  k ← ile końcówek jest < a[i]',
     '  t[k] ← a[i], e[k] ← i',
     '  p[i] ← e[k − 1]  // brak dla k = 0',
     '  m ← max(m, k + 1)',
