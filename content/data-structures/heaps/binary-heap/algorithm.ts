@@ -1,8 +1,10 @@
-export type Operation = {type: 'push'; key: number} | {type: 'pop'};
+export type Operation =
+  {type: 'push'; key: number} | {type: 'pop'} | {type: 'remove'; key: number};
 
 export type HeapEvent =
   | {action: 'load' | 'built' | 'empty'}
-  | {action: 'append'; index: number}
+  | {action: 'missing'; key: number}
+  | {action: 'append' | 'find' | 'overwrite'; index: number}
   | {action: 'take' | 'replace'; index: 0}
   | {action: 'finish'; operation: Operation}
   | {
@@ -71,6 +73,16 @@ function* buildHeap(keys: number[]): Generator<HeapEvent> {
   yield {action: 'built'};
 }
 
+function* removeAt(keys: number[], index: number): Generator<HeapEvent> {
+  const lastKey = keys.pop()!;
+  if (index < keys.length) {
+    keys[index] = lastKey;
+    yield {action: 'overwrite', index};
+    yield* siftUp(keys, index);
+    yield* siftDown(keys, index);
+  }
+}
+
 function* applyOperation(
   keys: number[],
   operation: Operation,
@@ -79,6 +91,14 @@ function* applyOperation(
     keys.push(operation.key);
     yield {action: 'append', index: keys.length - 1};
     yield* siftUp(keys, keys.length - 1);
+  } else if (operation.type === 'remove') {
+    const index = keys.indexOf(operation.key);
+    if (index < 0) {
+      yield {action: 'missing', key: operation.key};
+      return;
+    }
+    yield {action: 'find', index};
+    yield* removeAt(keys, index);
   } else if (keys.length === 0) {
     yield {action: 'empty'};
     return;

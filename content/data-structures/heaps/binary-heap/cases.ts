@@ -16,9 +16,18 @@ function createCase(
 ): TestCase {
   const keys = [...initialKeys];
   const answers: string[] = [];
-  for (const [command, key] of commands) {
+  for (const [command, key, newKey] of commands) {
     if (command === 'push') {
       keys.push(key);
+    } else if (command === 'remove' || command === 'change') {
+      const index = keys.indexOf(key);
+      if (index < 0) {
+        answers.push('BRAK');
+      } else if (command === 'remove') {
+        keys.splice(index, 1);
+      } else {
+        keys[index] = newKey;
+      }
     } else if (keys.length === 0) {
       answers.push('BRAK');
     } else {
@@ -63,11 +72,22 @@ function createRandomCommand(): Command {
     : [random.pick(['pop', 'pop', 'pop', 'top'])];
 }
 
+/** Keys come from a narrow range, so that the command often finds its key. */
+function createRandomUpdate(): Command {
+  const [key, newKey] = random.integers(2, -99, 99);
+  return random.pick<Command>([
+    ['push', key],
+    ['remove', key],
+    ['change', key, newKey],
+    ['top'],
+  ]);
+}
+
 export default defineCases({
   input:
-    'Liczba $n$ oraz $n$ liczb całkowitych, z których powstaje kopiec. Dalej liczba $q$ i $q$ poleceń, po jednym w wierszu: `push x` wstawia $x$, `pop` pobiera minimum, a `top` tylko je odczytuje.',
+    'Liczba $n$ oraz $n$ liczb całkowitych, z których powstaje kopiec. Dalej liczba $q$ i $q$ poleceń, po jednym w wierszu: `push x` wstawia $x$, `pop` pobiera minimum, a `top` tylko je odczytuje. Polecenie `remove x` usuwa jedno wystąpienie $x$, a `change x y` zmienia je na $y$.',
   output:
-    'Dla każdego `pop` i `top` wiersz z najmniejszym kluczem albo `BRAK`, gdy kopiec jest pusty. W ostatnim wierszu końcowa zawartość tablicy.',
+    'Dla każdego `pop` i `top` wiersz z najmniejszym kluczem albo `BRAK`, gdy kopiec jest pusty. Polecenia `remove` i `change` wypisują `BRAK`, jeśli nie znajdą klucza. W ostatnim wierszu końcowa zawartość tablicy.',
   cases: [
     {
       name: 'worked example',
@@ -86,6 +106,27 @@ export default defineCases({
       [['top'], ['push', -1], ['top'], ['top']],
     ),
     createCase('the last parent has one child', [6, 5, 4, 3, 2, 1], []),
+    {
+      name: 'remove sifts the last key up',
+      input: '6\n1 10 2 11 12 3\n1\nremove 11\n',
+      expected: '1 3 2 10 12\n',
+    },
+    createCase('remove at the last index', [1, 2, 3], [['remove', 3]]),
+    createCase('change sifts a leaf up', [1, 2, 3, 4], [['change', 4, 0]]),
+    createCase('change sifts the root down', [1, 2, 3, 4], [['change', 1, 9]]),
+    createCase(
+      'updates of a missing key',
+      [],
+      [
+        ['remove', 0],
+        ['change', 0, 1],
+      ],
+    ),
+    createCase(
+      'random updates',
+      random.integers(200, -99, 99),
+      random.array(1500, createRandomUpdate),
+    ),
     createCase(
       'duplicates',
       random.integers(60, -2, 2),

@@ -25,6 +25,12 @@ interface Frame {
 
 const MAX_KEY_COUNT = 15;
 
+const FINISH_PREFIXES: Record<Operation['type'], string> = {
+  push: 'Po wstawieniu',
+  pop: 'Po pobraniu',
+  remove: 'Po usunięciu',
+};
+
 function describeState({keys, event}: State): string {
   switch (event.action) {
     case 'load':
@@ -41,10 +47,16 @@ function describeState({keys, event}: State): string {
       return `Pobieramy z korzenia minimum, czyli ${keys[0]}.`;
     case 'replace':
       return `Ostatni klucz, ${keys[0]}, przenosimy do korzenia.`;
+    case 'missing':
+      return `Przejrzeliśmy całą tablicę: nie ma w niej klucza ${event.key}.`;
+    case 'find':
+      return `Przeglądamy tablicę i znajdujemy ${keys[event.index]} pod indeksem ${event.index}.`;
+    case 'overwrite':
+      return `Ostatni klucz, ${keys[event.index]}, przenosimy na miejsce usuniętego.`;
     case 'finish':
       return keys.length > 0
-        ? `Po ${event.operation.type === 'push' ? 'wstawieniu' : 'pobraniu'} porządek jest zachowany. Minimum to ${keys[0]}.`
-        : 'Pobraliśmy ostatni klucz i kopiec jest pusty.';
+        ? `${FINISH_PREFIXES[event.operation.type]} porządek jest zachowany. Minimum to ${keys[0]}.`
+        : 'To był jedyny klucz, więc kopiec jest pusty.';
     case 'swap':
       return `Zamieniamy ${keys[event.index]} z ${keys[event.otherIndex]}. Przesiewany klucz ma teraz indeks ${event.index}.`;
     case 'compare': {
@@ -66,13 +78,18 @@ function getLine(event: HeapEvent): number | undefined {
       return 2;
     case 'take':
     case 'empty':
-      return 5;
+      return 3;
     case 'replace':
+      return 4;
+    case 'find':
+    case 'missing':
+      return 5;
+    case 'overwrite':
       return 6;
     case 'compare':
-      return event.direction === 'up' ? 3 : 8;
+      return event.direction === 'up' ? 9 : 12;
     case 'swap':
-      return event.direction === 'up' ? 4 : 9;
+      return event.direction === 'up' ? 10 : 13;
     case 'finish':
       return undefined;
   }
@@ -85,12 +102,22 @@ function getTones(event: HeapEvent): Frame['tones'] {
       return {[event.index]: 'primary', [event.otherIndex]: 'warning'};
     case 'append':
     case 'replace':
+    case 'overwrite':
       return {[event.index]: 'primary'};
+    case 'find':
+      return {[event.index]: 'danger'};
     case 'load':
       return {};
     default:
       return {0: 'success'};
   }
+}
+
+function parseOperation(line: string): Operation {
+  const [type, key] = line.split(' ');
+  return type === 'push' || type === 'remove'
+    ? {type, key: Number(key)}
+    : {type: 'pop'};
 }
 
 export default defineExample({
@@ -111,6 +138,7 @@ export default defineExample({
       operations: {
         push: {label: 'Wstaw', parameters: ['key']},
         pop: {label: 'Pobierz'},
+        remove: {label: 'Usuń', parameters: ['key']},
       },
       default: SAMPLE_OPERATIONS,
     }),
@@ -121,11 +149,15 @@ export default defineExample({
   },
   pseudocode: [
     'budowa: w_dół dla rodziców, od końca',
-    'wstawianie: dopisz x na końcu',
-    '  dopóki x < rodzic wykonuj',
-    '    zamień x z rodzicem',
+    'wstawianie: dopisz x, w_górę(n − 1)',
     'pobieranie: wynik ← a[0]',
     '  przenieś ostatni do a[0], w_dół(0)',
+    'usuwanie: i ← indeks klucza',
+    '  przenieś ostatni do a[i]',
+    '  w_górę(i), w_dół(i)',
+    'w_górę(i): x ← a[i]',
+    '  dopóki x < rodzic wykonuj',
+    '    zamień x z rodzicem',
     'w_dół(i): x ← a[i]',
     '  dopóki x > mniejsze dziecko wykonuj',
     '    zamień x z tym dzieckiem',
@@ -144,7 +176,7 @@ export default defineExample({
         swapCount++;
       } else if (event.action === 'take') {
         answers.push(keys[0]);
-      } else if (event.action === 'empty') {
+      } else if (event.action === 'empty' || event.action === 'missing') {
         answers.push('BRAK');
       }
       yield {
@@ -162,20 +194,22 @@ export default defineExample({
       : tree;
   },
   centered: true,
-  legend: {primary: 'przesiewany', warning: 'porównywany', success: 'minimum'},
+  legend: {
+    primary: 'przesiewany',
+    warning: 'porównywany',
+    success: 'minimum',
+    danger: 'usuwany',
+  },
   programs: {
     parseInput(text) {
-      // The example has no `top` operation: it always shows the minimum.
-      if (text.includes('top')) {
+      // The example has no `top` or `change` operation.
+      if (/top|change/.test(text)) {
         return null;
       }
       const [keyCount, ...tokens] = text.trim().split(/\s+/);
       return {
         initialKeys: tokens.slice(0, Number(keyCount)).map(Number),
-        history: [...text.matchAll(/pop|push (-?\d+)/g)].map(
-          ([, key]): Operation =>
-            key ? {type: 'push', key: Number(key)} : {type: 'pop'},
-        ),
+        history: (text.match(/^[a-z].*/gm) ?? []).map(parseOperation),
       };
     },
     formatOutput: ({keys, answers}) => formatLines([...answers, keys]),

@@ -12,10 +12,12 @@ function createCase(
 ): TestCase {
   const heaps = Array.from({length: heapCount}, (): number[] => []);
   const answers: (number | string)[] = [];
-  for (const [command, heapIndex, argument] of commands) {
+  for (const [command, heapIndex, argument, ...newKeys] of commands) {
     const keys = heaps[heapIndex];
     if (command === 'push') {
       keys.push(argument);
+    } else if (command === 'push_all') {
+      keys.push(...newKeys);
     } else if (command === 'merge') {
       keys.push(...heaps[argument].splice(0));
     } else if (keys.length === 0) {
@@ -47,7 +49,7 @@ function createRandomCommand(heapCount: number, maxKey: number): Command {
 
 export default defineCases({
   input:
-    'Liczba kopców $k$ i liczba poleceń $q$, a potem po jednym poleceniu w wierszu. Kopce mają numery od 0 i na początku są puste. `push a x` wstawia do kopca $a$ liczbę całkowitą $x$, `pop a` pobiera jego minimum, `top a` je odczytuje, a `merge a b` przenosi do niego całą zawartość kopca $b$.',
+    'Liczba kopców $k$ i liczba poleceń $q$, a potem po jednym poleceniu w wierszu. Kopce mają numery od 0 i na początku są puste. `push a x` wstawia do kopca $a$ liczbę całkowitą $x$, `pop a` pobiera jego minimum, `top a` je odczytuje, a `merge a b` przenosi do niego całą zawartość kopca $b$. Polecenie `push_all a m` wstawia naraz $m$ liczb podanych dalej w tym samym wierszu.',
   output:
     'Po jednym wierszu dla `pop` i `top`: najmniejszy klucz wskazanego kopca albo `BRAK`, jeśli nie ma w nim żadnego.',
   cases: [
@@ -75,6 +77,15 @@ export default defineCases({
       input: '1 6\npush 0 2\npush 0 -1\nmerge 0 0\npop 0\npop 0\npop 0\n',
       expected: '-1\n2\nBRAK\n',
     },
+    createCase('push_all without keys', 1, [
+      ['push_all', 0, 0],
+      ['pop', 0],
+    ]),
+    createCase('push_all into a non-empty heap', 1, [
+      ['push', 0, 7],
+      ['push_all', 0, 999, ...random.integers(999, -1e12, 1e12)],
+      ...random.array<Command>(1001, () => ['pop', 0]),
+    ]),
     createCase('descending keys form a left path', 1, [
       ...random.array<Command>(20_000, index => ['push', 0, -index]),
       ['pop', 0],

@@ -13,6 +13,10 @@ function createCase(name: string, commands: Command[]): TestCase {
       values.unshift(parameter);
     } else if (command === 'push_back') {
       values.push(parameter);
+    } else if (command === 'front') {
+      answers.push(values.at(0));
+    } else if (command === 'back') {
+      answers.push(values.at(-1));
     } else if (command === 'get') {
       answers.push(values[parameter]);
     } else {
@@ -36,12 +40,12 @@ function createRandomCommand(
   }
   return random.boolean(0.7)
     ? [`pop_${end}`]
-    : ['get', random.integer(-1, maxIndex)];
+    : random.pick<Command>([[end], ['get', random.integer(-1, maxIndex)]]);
 }
 
 export default defineCases({
   input:
-    'W pierwszym wierszu $q$, w następnych $q$ poleceń. `push_front x` i `push_back x` dodają liczbę całkowitą z przodu i z tyłu, `pop_front` i `pop_back` pobierają element, a `get i` odczytuje ten o numerze $i$, licząc od zera.',
+    'W pierwszym wierszu $q$, w następnych $q$ poleceń. `push_front x` i `push_back x` dodają liczbę całkowitą z przodu i z tyłu, `pop_front` i `pop_back` pobierają skrajny element, `front` i `back` tylko go odczytują, a `get i` odczytuje element o numerze $i$, licząc od zera.',
   output:
     'Każda pobrana lub odczytana wartość w osobnym wierszu, a jeśli nie istnieje, `BRAK`. Ostatni wiersz to zawartość kolejki od przodu do tyłu.',
   cases: [
@@ -54,8 +58,13 @@ export default defineCases({
     {name: 'no commands', input: '0\n', expected: '\n'},
     {
       name: 'operations on an empty deque',
-      input: '3\npop_front\npop_back\nget 0\n',
-      expected: 'BRAK\nBRAK\nBRAK\n\n',
+      input: '5\npop_front\npop_back\nfront\nback\nget 0\n',
+      expected: 'BRAK\nBRAK\nBRAK\nBRAK\nBRAK\n\n',
+    },
+    {
+      name: 'front and back do not remove',
+      input: '4\npush_back 1\npush_front 2\nfront\nback\n',
+      expected: '2\n1\n2 1\n',
     },
     {
       name: 'one element leaves by the opposite end',

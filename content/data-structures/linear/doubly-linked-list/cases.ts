@@ -38,6 +38,10 @@ function createRandomCase(
 
   const commands = random.array(commandCount, () => {
     const track = random.integer(1, maxTrack);
+    if (random.boolean(0.05)) {
+      answers.push(tracks.includes(track) ? 'TAK' : 'NIE');
+      return `find ${track}`;
+    }
     if (!tracks.includes(track) && random.boolean(0.8)) {
       return insertTrack(track);
     }
@@ -52,9 +56,9 @@ function createRandomCase(
 
 export default defineCases({
   input:
-    'Liczby $n$ i $q$, a pod nimi $q$ wierszy z poleceniami na numerach od $1$ do $n$. Polecenia `push_front x`, `push_back x`, `insert_after y x` i `insert_before y x` wstawiają nieobecny numer $x$ z przodu, z tyłu, za obecnym numerem $y$ lub przed nim. Polecenia `remove x`, `pop_front` i `pop_back` usuwają numer $x$, pierwszy lub ostatni.',
+    'Liczby $n$ i $q$, a pod nimi $q$ wierszy z poleceniami na numerach od $1$ do $n$. Polecenia `push_front x`, `push_back x`, `insert_after y x` i `insert_before y x` wstawiają nieobecny numer $x$ z przodu, z tyłu, za obecnym numerem $y$ lub przed nim. Polecenia `remove x`, `pop_front` i `pop_back` usuwają odpowiednio numer $x$, pierwszy i ostatni, a `find x` szuka $x$, idąc po liście.',
   output:
-    'Dla każdego usuwania usunięty numer albo `BRAK`. Potem dwa wiersze: lista czytana od przodu i od tyłu.',
+    'Dla każdego usuwania usunięty numer albo `BRAK`, a dla `find` odpowiedź `TAK` albo `NIE`. Potem dwa wiersze: lista czytana od przodu i od tyłu.',
   cases: [
     {
       name: 'worked example',
@@ -78,6 +82,11 @@ export default defineCases({
       input:
         '3 5\npush_back 1\npush_back 2\npop_front\npush_front 3\nremove 1\n',
       expected: '1\nBRAK\n3 2\n2 3\n',
+    },
+    {
+      name: 'find stops at the sentinel',
+      input: '3 6\nfind 1\npush_back 1\npush_back 2\nfind 1\nfind 2\nfind 3\n',
+      expected: 'NIE\nTAK\nTAK\nNIE\n1 2\n2 1\n',
     },
     createRandomCase('short list', 4, 400),
     createRandomCase('large', 5000, 12_000),

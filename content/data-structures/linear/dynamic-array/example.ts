@@ -160,7 +160,7 @@ export default defineExample({
       operations: {
         append: {label: 'Dopisz', parameters: ['value']},
         insert: {label: 'Wstaw', parameters: ['index', 'value']},
-        remove: {label: 'Usuń', parameters: ['index']},
+        remove: {label: 'Usuń indeks', parameters: ['index']},
         get: {label: 'Odczytaj', parameters: ['index']},
       },
       default: SAMPLE_OPERATIONS,

@@ -134,7 +134,7 @@ function drawState(state: State, {values, windowSize}: Input): Drawing {
 }
 
 export default defineExample({
-  title: 'Maksimum w przesuwanym oknie',
+  title: 'Maksimum w oknie',
   fields,
   pseudocode: [
     'dla i = 0, 1, …, n − 1 wykonuj',
@@ -178,7 +178,7 @@ export default defineExample({
   },
   draw: (state, stage) => drawState(state, stage.input),
   legend: {
-    primary: 'nowy element',
+    primary: 'nowy',
     warning: 'kandydat',
     danger: 'odpada',
     success: 'maksimum',

@@ -13,6 +13,8 @@ type Query = [row: number, column: number];
 interface CaseData {
   rowCount: number;
   entries: Entry[];
+  /** Assignments made after the matrix is built. */
+  updates?: Entry[];
   vector: number[];
   queries: Query[];
 }
@@ -22,9 +24,12 @@ const random = createRandom(10);
 /** A dense matrix is the reference. */
 function createCase(
   name: string,
-  {rowCount, entries, vector, queries}: CaseData,
+  {rowCount, entries, updates = [], vector, queries}: CaseData,
 ): TestCase {
   const rows = createDenseMatrix(rowCount, vector.length, entries);
+  for (const [row, column, value] of updates) {
+    rows[row][column] = value;
+  }
   const {rowStarts, columns, values} = compressRows(rows);
   const product = rows.map(row =>
     row.reduce((sum, value, column) => sum + value * vector[column], 0),
@@ -35,6 +40,8 @@ function createCase(
     input: formatLines([
       [rowCount, vector.length, entries.length],
       ...entries,
+      updates.length,
+      ...updates,
       vector,
       queries.length,
       ...queries,
@@ -61,14 +68,24 @@ function createRandomData(
       ...pickCell(),
       random.integer(-3, 3),
     ]),
+    updates: random.array<Entry>(40, () => [
+      ...pickCell(),
+      random.integer(-1, 1),
+    ]),
     vector: random.integers(columnCount, -1e6, 1e6),
     queries: random.array(500, pickCell),
   };
 }
 
+const sortedEntries = random.array<Entry>(5000, index => [
+  Math.floor(index / 100),
+  index % 100,
+  1,
+]);
+
 export default defineCases({
   input:
-    'Wymiary $n, m \\ge 1$ i liczba trójek $t$. Dalej $t$ trójek `i j v`, $m$ elementów wektora $x$, liczba pytań $q$ oraz $q$ par `i j`. Wszystkie liczby są całkowite, a indeksy liczymy od 0.',
+    'Wymiary $n, m \\ge 1$ i liczba trójek $t$. Dalej $t$ trójek `i j v`, z których powstaje macierz, oraz liczba $u$ i $u$ przypisań `i j v`, z których każde ustawia $A[i][j] = v$. Na końcu $m$ elementów wektora $x$, liczba pytań $q$ oraz $q$ par `i j`. Wszystkie liczby są całkowite, a indeksy liczymy od 0.',
   output:
     'W czterech wierszach tablice $P$, $K$ i $W$ oraz iloczyn $Ax$. Potem dla każdego pytania wiersz z wartością $A[i][j]$.',
   cases: [
@@ -115,6 +132,33 @@ export default defineCases({
         [1, 2],
         [3, 2],
       ],
+    }),
+    createCase('an update inserts into an empty row', {
+      rowCount: SAMPLE_ROW_COUNT,
+      entries: SAMPLE_ENTRIES,
+      updates: [[2, 1, 8]],
+      vector: SAMPLE_VECTOR,
+      queries: [[2, 1]],
+    }),
+    createCase('an update inserts into an empty matrix', {
+      rowCount: 2,
+      entries: [],
+      updates: [[0, 1, 5e9]],
+      vector: [1, 1],
+      queries: [[0, 1]],
+    }),
+    createCase('an update to zero removes the only element', {
+      rowCount: 2,
+      entries: [[0, 1, 5]],
+      updates: [[0, 1, 0]],
+      vector: [1, 1],
+      queries: [[0, 1]],
+    }),
+    createCase('a sum of matrices as two sorted runs of entries', {
+      rowCount: 50,
+      entries: [...sortedEntries, ...sortedEntries],
+      vector: random.integers(100, -9, 9),
+      queries: [[49, 99]],
     }),
     createCase('64-bit values and products', {
       rowCount: 2,

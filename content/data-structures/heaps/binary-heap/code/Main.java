@@ -1,6 +1,6 @@
 // Kopiec binarny: kolejka priorytetowa wydająca najmniejszy klucz.
-// Wejście: n, n kluczy, q, a potem q poleceń: push x, pop lub top.
-// Wyjście: minimum albo BRAK dla pop i top, na końcu tablica kopca.
+// Wejście: n, n kluczy, q, a potem q poleceń: push, pop, top, remove, change.
+// Wyjście: minima dla pop i top, BRAK przy braku klucza, na końcu tablica.
 import java.util.ArrayList;
 import java.util.Collections;
 import java.util.List;
@@ -50,6 +50,26 @@ public class Main {
             return minimum;
         }
 
+        // Szuka klucza w czasie O(n); gdy go nie ma, zwraca -1.
+        int findIndex(T key) {
+            return keys.indexOf(key);
+        }
+
+        // Zmiana i usunięcie wymagają indeksu istniejącego elementu.
+        void changeKey(int i, T key) {
+            keys.set(i, key);
+            // Najwyżej jedno z dwóch przesiewań coś przestawi.
+            siftUp(i);
+            siftDown(i);
+        }
+
+        void removeAt(int i) {
+            T lastKey = keys.remove(keys.size() - 1);
+            if (i < keys.size()) {
+                changeKey(i, lastKey);
+            }
+        }
+
         private boolean isLess(int i, int j) {
             return keys.get(i).compareTo(keys.get(j)) < 0;
         }
@@ -95,6 +115,21 @@ public class Main {
             String command = scanner.next();
             if (command.equals("push")) {
                 heap.push(scanner.nextLong());
+            } else if (command.equals("remove")) {
+                int index = heap.findIndex(scanner.nextLong());
+                if (index < 0) {
+                    System.out.println("BRAK");
+                } else {
+                    heap.removeAt(index);
+                }
+            } else if (command.equals("change")) {
+                int index = heap.findIndex(scanner.nextLong());
+                long newKey = scanner.nextLong();
+                if (index < 0) {
+                    System.out.println("BRAK");
+                } else {
+                    heap.changeKey(index, newKey);
+                }
             } else if (heap.isEmpty()) {
                 System.out.println("BRAK");
             } else if (command.equals("pop")) {

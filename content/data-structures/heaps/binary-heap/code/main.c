@@ -1,7 +1,8 @@
 // Kopiec binarny: kolejka priorytetowa wydająca najmniejszy klucz.
-// Wejście: n, n kluczy, q, a potem q poleceń: push x, pop lub top.
-// Wyjście: minimum albo BRAK dla pop i top, na końcu tablica kopca.
+// Wejście: n, n kluczy, q, a potem q poleceń: push, pop, top, remove, change.
+// Wyjście: minima dla pop i top, BRAK przy braku klucza, na końcu tablica.
 #include <assert.h>
+#include <stdbool.h>
 #include <stdio.h>
 #include <stdlib.h>
 #include <string.h>
@@ -89,6 +90,33 @@ long long heap_pop(BinaryHeap *heap) {
     return minimum;
 }
 
+// Szuka klucza w czasie O(n); gdy go nie ma, zwraca false.
+bool heap_find_index(const BinaryHeap *heap, long long key, size_t *index) {
+    for (size_t i = 0; i < heap->size; i++) {
+        if (heap->keys[i] == key) {
+            *index = i;
+            return true;
+        }
+    }
+    return false;
+}
+
+void heap_change_key(BinaryHeap *heap, size_t i, long long key) {
+    assert(i < heap->size);
+    heap->keys[i] = key;
+    // Najwyżej jedno z dwóch przesiewań coś przestawi.
+    sift_up(heap->keys, i);
+    sift_down(heap->keys, heap->size, i);
+}
+
+void heap_remove_at(BinaryHeap *heap, size_t i) {
+    assert(i < heap->size);
+    heap->size--;
+    if (i < heap->size) {
+        heap_change_key(heap, i, heap->keys[heap->size]);
+    }
+}
+
 void heap_free(BinaryHeap *heap) {
     free(heap->keys);
     *heap = (BinaryHeap){0};
@@ -116,6 +144,22 @@ int main(void) {
     for (size_t i = 0; i < q && scanf("%7s", command) == 1; i++) {
         if (strcmp(command, "push") == 0) {
             heap_push(&heap, read_integer());
+        } else if (strcmp(command, "remove") == 0) {
+            size_t index;
+            if (heap_find_index(&heap, read_integer(), &index)) {
+                heap_remove_at(&heap, index);
+            } else {
+                puts("BRAK");
+            }
+        } else if (strcmp(command, "change") == 0) {
+            long long key = read_integer();
+            long long new_key = read_integer();
+            size_t index;
+            if (heap_find_index(&heap, key, &index)) {
+                heap_change_key(&heap, index, new_key);
+            } else {
+                puts("BRAK");
+            }
         } else if (heap.size == 0) {
             puts("BRAK");
         } else if (strcmp(command, "pop") == 0) {

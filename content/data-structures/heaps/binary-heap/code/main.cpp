@@ -1,14 +1,16 @@
 // Kopiec binarny: kolejka priorytetowa wydająca najmniejszy klucz.
-// Wejście: n, n kluczy, q, a potem q poleceń: push x, pop lub top.
-// Wyjście: minimum albo BRAK dla pop i top, na końcu tablica kopca.
+// Wejście: n, n kluczy, q, a potem q poleceń: push, pop, top, remove, change.
+// Wyjście: minima dla pop i top, BRAK przy braku klucza, na końcu tablica.
+#include <algorithm>
 #include <cstddef>
 #include <iostream>
+#include <optional>
 #include <stdexcept>
 #include <string>
 #include <utility>
 #include <vector>
 
-// Od typu klucza wymagamy tylko operatora <.
+// Od typu klucza wymagamy operatora <, a przy szukaniu także ==.
 template <typename Key>
 class BinaryHeap {
 public:
@@ -41,6 +43,31 @@ public:
         keys_.pop_back();
         sift_down(0);
         return minimum;
+    }
+
+    // Szuka klucza w czasie O(n).
+    std::optional<std::size_t> find_index(const Key& key) const {
+        const auto found = std::find(keys_.begin(), keys_.end(), key);
+        if (found == keys_.end()) {
+            return std::nullopt;
+        }
+        return found - keys_.begin();
+    }
+
+    void change_key(std::size_t i, Key key) {
+        keys_.at(i) = std::move(key);
+        // Najwyżej jedno z dwóch przesiewań coś przestawi.
+        sift_up(i);
+        sift_down(i);
+    }
+
+    // Wymaga indeksu istniejącego elementu.
+    void remove_at(std::size_t i) {
+        Key last_key = std::move(keys_.back());
+        keys_.pop_back();
+        if (i < keys_.size()) {
+            change_key(i, std::move(last_key));
+        }
     }
 
 private:
@@ -90,6 +117,22 @@ int main() {
             long long key;
             std::cin >> key;
             heap.push(key);
+        } else if (command == "remove") {
+            long long key;
+            std::cin >> key;
+            if (const auto index = heap.find_index(key)) {
+                heap.remove_at(*index);
+            } else {
+                std::cout << "BRAK\n";
+            }
+        } else if (command == "change") {
+            long long key, new_key;
+            std::cin >> key >> new_key;
+            if (const auto index = heap.find_index(key)) {
+                heap.change_key(*index, new_key);
+            } else {
+                std::cout << "BRAK\n";
+            }
         } else if (heap.empty()) {
             std::cout << "BRAK\n";
         } else {

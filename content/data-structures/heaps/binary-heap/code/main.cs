@@ -1,6 +1,6 @@
 // Kopiec binarny: kolejka priorytetowa wydająca najmniejszy klucz.
-// Wejście: n, n kluczy, q, a potem q poleceń: push x, pop lub top.
-// Wyjście: minimum albo BRAK dla pop i top, na końcu tablica kopca.
+// Wejście: n, n kluczy, q, a potem q poleceń: push, pop, top, remove, change.
+// Wyjście: minima dla pop i top, BRAK przy braku klucza, na końcu tablica.
 using System;
 using System.Collections.Generic;
 using System.Globalization;
@@ -47,6 +47,28 @@ sealed class BinaryHeap<T>
         keys.RemoveAt(Count - 1);
         SiftDown(0);
         return minimum;
+    }
+
+    // Szuka klucza w czasie O(n); gdy go nie ma, zwraca -1.
+    public int FindIndex(T key) => keys.IndexOf(key);
+
+    // Zmiana i usunięcie wymagają indeksu istniejącego elementu.
+    public void ChangeKey(int i, T key)
+    {
+        keys[i] = key;
+        // Najwyżej jedno z dwóch przesiewań coś przestawi.
+        SiftUp(i);
+        SiftDown(i);
+    }
+
+    public void RemoveAt(int i)
+    {
+        T lastKey = keys[Count - 1];
+        keys.RemoveAt(Count - 1);
+        if (i < Count)
+        {
+            ChangeKey(i, lastKey);
+        }
     }
 
     bool IsLess(int i, int j) => keys[i].CompareTo(keys[j]) < 0;
@@ -106,6 +128,31 @@ static class Program
             if (command == "push")
             {
                 heap.Push(long.Parse(tokens.Dequeue()));
+            }
+            else if (command == "remove")
+            {
+                int index = heap.FindIndex(long.Parse(tokens.Dequeue()));
+                if (index < 0)
+                {
+                    Console.WriteLine("BRAK");
+                }
+                else
+                {
+                    heap.RemoveAt(index);
+                }
+            }
+            else if (command == "change")
+            {
+                int index = heap.FindIndex(long.Parse(tokens.Dequeue()));
+                long newKey = long.Parse(tokens.Dequeue());
+                if (index < 0)
+                {
+                    Console.WriteLine("BRAK");
+                }
+                else
+                {
+                    heap.ChangeKey(index, newKey);
+                }
             }
             else if (heap.Count == 0)
             {

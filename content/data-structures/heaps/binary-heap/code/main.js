@@ -1,6 +1,6 @@
 // Kopiec binarny: kolejka priorytetowa wydająca najmniejszy klucz.
-// Wejście: n, n kluczy, q, a potem q poleceń: push x, pop lub top.
-// Wyjście: minimum albo BRAK dla pop i top, na końcu tablica kopca.
+// Wejście: n, n kluczy, q, a potem q poleceń: push, pop, top, remove, change.
+// Wyjście: minima dla pop i top, BRAK przy braku klucza, na końcu tablica.
 'use strict';
 
 const fs = require('node:fs');
@@ -44,6 +44,26 @@ class BinaryHeap {
     this.#keys.pop();
     this.#siftDown(0);
     return minimum;
+  }
+
+  // Szuka klucza w czasie O(n); gdy go nie ma, zwraca -1.
+  findIndex(key) {
+    return this.#keys.indexOf(key);
+  }
+
+  // Zmiana i usunięcie wymagają indeksu istniejącego elementu.
+  changeKey(i, key) {
+    this.#keys[i] = key;
+    // Najwyżej jedno z dwóch przesiewań coś przestawi.
+    this.#siftUp(i);
+    this.#siftDown(i);
+  }
+
+  removeAt(i) {
+    const lastKey = this.#keys.pop();
+    if (i < this.size) {
+      this.changeKey(i, lastKey);
+    }
   }
 
   #isLess(i, j) {
@@ -94,6 +114,21 @@ function main() {
     const command = readToken();
     if (command === 'push') {
       heap.push(readNumber());
+    } else if (command === 'remove') {
+      const index = heap.findIndex(readNumber());
+      if (index < 0) {
+        lines.push('BRAK');
+      } else {
+        heap.removeAt(index);
+      }
+    } else if (command === 'change') {
+      const index = heap.findIndex(readNumber());
+      const newKey = readNumber();
+      if (index < 0) {
+        lines.push('BRAK');
+      } else {
+        heap.changeKey(index, newKey);
+      }
     } else if (heap.size === 0) {
       lines.push('BRAK');
     } else {

@@ -1,6 +1,6 @@
 // Kopiec binarny: kolejka priorytetowa wydająca najmniejszy klucz.
-// Wejście: n, n kluczy, q, a potem q poleceń: push x, pop lub top.
-// Wyjście: minimum albo BRAK dla pop i top, na końcu tablica kopca.
+// Wejście: n, n kluczy, q, a potem q poleceń: push, pop, top, remove, change.
+// Wyjście: minima dla pop i top, BRAK przy braku klucza, na końcu tablica.
 program Main;
 
 {$mode objfpc}{$H+}
@@ -91,10 +91,37 @@ begin
   SiftDown(Heap.Keys, Heap.Size, 0);
 end;
 
+// Szuka klucza w czasie O(n); gdy go nie ma, zwraca -1.
+function FindIndex(const Heap: TBinaryHeap; Key: Int64): Integer;
+var
+  I: Integer;
+begin
+  for I := 0 to Heap.Size - 1 do
+    if Heap.Keys[I] = Key then
+      Exit(I);
+  Result := -1;
+end;
+
+// Zmiana i usunięcie wymagają indeksu istniejącego elementu.
+procedure ChangeKey(var Heap: TBinaryHeap; I: Integer; Key: Int64);
+begin
+  Heap.Keys[I] := Key;
+  // Najwyżej jedno z dwóch przesiewań coś przestawi.
+  SiftUp(Heap.Keys, I);
+  SiftDown(Heap.Keys, Heap.Size, I);
+end;
+
+procedure RemoveAt(var Heap: TBinaryHeap; I: Integer);
+begin
+  Dec(Heap.Size);
+  if I < Heap.Size then
+    ChangeKey(Heap, I, Heap.Keys[Heap.Size]);
+end;
+
 var
   Keys: TKeys = nil;
   Heap: TBinaryHeap;
-  N, Q, I: Integer;
+  N, Q, I, Index: Integer;
   Line: string;
   Tokens: TStringArray;
 begin
@@ -111,6 +138,16 @@ begin
     Tokens := Line.Split([' '], TStringSplitOptions.ExcludeEmpty);
     if Tokens[0] = 'push' then
       Push(Heap, StrToInt64(Tokens[1]))
+    else if (Tokens[0] = 'remove') or (Tokens[0] = 'change') then
+    begin
+      Index := FindIndex(Heap, StrToInt64(Tokens[1]));
+      if Index < 0 then
+        WriteLn('BRAK')
+      else if Tokens[0] = 'remove' then
+        RemoveAt(Heap, Index)
+      else
+        ChangeKey(Heap, Index, StrToInt64(Tokens[2]));
+    end
     else if Heap.Size = 0 then
       WriteLn('BRAK')
     else if Tokens[0] = 'pop' then

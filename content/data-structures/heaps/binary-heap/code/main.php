@@ -1,7 +1,7 @@
 <?php
 // Kopiec binarny: kolejka priorytetowa wydająca najmniejszy klucz.
-// Wejście: n, n kluczy, q, a potem q poleceń: push x, pop lub top.
-// Wyjście: minimum albo BRAK dla pop i top, na końcu tablica kopca.
+// Wejście: n, n kluczy, q, a potem q poleceń: push, pop, top, remove, change.
+// Wyjście: minima dla pop i top, BRAK przy braku klucza, na końcu tablica.
 declare(strict_types=1);
 
 final class BinaryHeap
@@ -47,6 +47,29 @@ final class BinaryHeap
         array_pop($this->keys);
         $this->siftDown(0);
         return $minimum;
+    }
+
+    /** Szuka klucza w czasie O(n); gdy go nie ma, zwraca false. */
+    public function findIndex(int $key): int|false
+    {
+        return array_search($key, $this->keys, strict: true);
+    }
+
+    // Zmiana i usunięcie wymagają indeksu istniejącego elementu.
+    public function changeKey(int $i, int $key): void
+    {
+        $this->keys[$i] = $key;
+        // Najwyżej jedno z dwóch przesiewań coś przestawi.
+        $this->siftUp($i);
+        $this->siftDown($i);
+    }
+
+    public function removeAt(int $i): void
+    {
+        $lastKey = array_pop($this->keys);
+        if ($i < count($this->keys)) {
+            $this->changeKey($i, $lastKey);
+        }
     }
 
     private function isLess(int $i, int $j): bool
@@ -104,6 +127,21 @@ function main(): void
         $command = next($tokens);
         if ($command === 'push') {
             $heap->push((int) next($tokens));
+        } elseif ($command === 'remove') {
+            $index = $heap->findIndex((int) next($tokens));
+            if ($index === false) {
+                echo 'BRAK', PHP_EOL;
+            } else {
+                $heap->removeAt($index);
+            }
+        } elseif ($command === 'change') {
+            $index = $heap->findIndex((int) next($tokens));
+            $newKey = (int) next($tokens);
+            if ($index === false) {
+                echo 'BRAK', PHP_EOL;
+            } else {
+                $heap->changeKey($index, $newKey);
+            }
         } elseif ($heap->isEmpty()) {
             echo 'BRAK', PHP_EOL;
         } else {

@@ -1,6 +1,6 @@
 # Kopiec binarny: kolejka priorytetowa wydająca najmniejszy klucz.
-# Wejście: n, n kluczy, q, a potem q poleceń: push x, pop lub top.
-# Wyjście: minimum albo BRAK dla pop i top, na końcu tablica kopca.
+# Wejście: n, n kluczy, q, a potem q poleceń: push, pop, top, remove, change.
+# Wyjście: minima dla pop i top, BRAK przy braku klucza, na końcu tablica.
 import sys
 from collections.abc import Iterable, Iterator
 
@@ -35,6 +35,22 @@ class BinaryHeap:
         self._sift_down(0)
         return minimum
 
+    def find_index(self, key: int) -> int:
+        """Szuka klucza w czasie O(n); gdy go nie ma, zwraca -1."""
+        return self._keys.index(key) if key in self._keys else -1
+
+    # Zmiana i usunięcie wymagają indeksu istniejącego elementu.
+    def change_key(self, i: int, key: int) -> None:
+        self._keys[i] = key
+        # Najwyżej jedno z dwóch przesiewań coś przestawi.
+        self._sift_up(i)
+        self._sift_down(i)
+
+    def remove_at(self, i: int) -> None:
+        last_key = self._keys.pop()
+        if i < len(self._keys):
+            self.change_key(i, last_key)
+
     def _sift_up(self, i: int) -> None:
         keys = self._keys
         while i > 0:
@@ -64,6 +80,19 @@ def main() -> None:
         match next(tokens):
             case "push":
                 heap.push(int(next(tokens)))
+            case "remove":
+                index = heap.find_index(int(next(tokens)))
+                if index < 0:
+                    print("BRAK")
+                else:
+                    heap.remove_at(index)
+            case "change":
+                index = heap.find_index(int(next(tokens)))
+                new_key = int(next(tokens))
+                if index < 0:
+                    print("BRAK")
+                else:
+                    heap.change_key(index, new_key)
             case "pop":
                 print(heap.pop() if heap else "BRAK")
             case "top":

@@ -1,6 +1,6 @@
 # Kopiec binarny: kolejka priorytetowa wydająca najmniejszy klucz.
-# Wejście: n, n kluczy, q, a potem q poleceń: push x, pop lub top.
-# Wyjście: minimum albo BRAK dla pop i top, na końcu tablica kopca.
+# Wejście: n, n kluczy, q, a potem q poleceń: push, pop, top, remove, change.
+# Wyjście: minima dla pop i top, BRAK przy braku klucza, na końcu tablica.
 
 # Na pustym kopcu top i pop zwracają nil.
 class BinaryHeap
@@ -35,6 +35,24 @@ class BinaryHeap
     minimum = @keys.pop
     sift_down(0)
     minimum
+  end
+
+  # Szuka klucza w czasie O(n); gdy go nie ma, zwraca nil.
+  def find_index(key)
+    @keys.index(key)
+  end
+
+  # Zmiana i usunięcie wymagają indeksu istniejącego elementu.
+  def change_key(i, key)
+    @keys[i] = key
+    # Najwyżej jedno z dwóch przesiewań coś przestawi.
+    sift_up(i)
+    sift_down(i)
+  end
+
+  def remove_at(i)
+    last_key = @keys.pop
+    change_key(i, last_key) if i < @keys.size
   end
 
   private
@@ -75,6 +93,13 @@ def main
     when "push" then heap.push(tokens.shift.to_i)
     when "pop" then puts heap.pop || "BRAK"
     when "top" then puts heap.top || "BRAK"
+    when "remove"
+      index = heap.find_index(tokens.shift.to_i)
+      index ? heap.remove_at(index) : puts("BRAK")
+    when "change"
+      key, new_key = tokens.shift(2).map(&:to_i)
+      index = heap.find_index(key)
+      index ? heap.change_key(index, new_key) : puts("BRAK")
     end
   end
   puts heap.to_a.join(" ")

@@ -1,6 +1,6 @@
 ' Kopiec binarny: kolejka priorytetowa wydająca najmniejszy klucz.
-' Wejście: n, n kluczy, q, a potem q poleceń: push x, pop lub top.
-' Wyjście: minimum albo BRAK dla pop i top, na końcu tablica kopca.
+' Wejście: n, n kluczy, q, a potem q poleceń: push, pop, top, remove, change.
+' Wyjście: minima dla pop i top, BRAK przy braku klucza, na końcu tablica.
 Option Strict On
 
 Imports System
@@ -47,6 +47,27 @@ Class BinaryHeap(Of T As IComparable(Of T))
         SiftDown(0)
         Return minimum
     End Function
+
+    ' Szuka klucza w czasie O(n); gdy go nie ma, zwraca -1.
+    Public Function FindIndex(key As T) As Integer
+        Return keys.IndexOf(key)
+    End Function
+
+    ' Zmiana i usunięcie wymagają indeksu istniejącego elementu.
+    Public Sub ChangeKey(i As Integer, key As T)
+        keys(i) = key
+        ' Najwyżej jedno z dwóch przesiewań coś przestawi.
+        SiftUp(i)
+        SiftDown(i)
+    End Sub
+
+    Public Sub RemoveAt(i As Integer)
+        Dim lastKey As T = keys(Count - 1)
+        keys.RemoveAt(Count - 1)
+        If i < Count Then
+            ChangeKey(i, lastKey)
+        End If
+    End Sub
 
     Private Function IsLess(i As Integer, j As Integer) As Boolean
         Return keys(i).CompareTo(keys(j)) < 0
@@ -102,6 +123,23 @@ Module Program
             Dim command As String = tokens.Dequeue()
             If command = "push" Then
                 heap.Push(Long.Parse(tokens.Dequeue()))
+            ElseIf command = "remove" Then
+                Dim key As Long = Long.Parse(tokens.Dequeue())
+                Dim index As Integer = heap.FindIndex(key)
+                If index < 0 Then
+                    Console.WriteLine("BRAK")
+                Else
+                    heap.RemoveAt(index)
+                End If
+            ElseIf command = "change" Then
+                Dim key As Long = Long.Parse(tokens.Dequeue())
+                Dim newKey As Long = Long.Parse(tokens.Dequeue())
+                Dim index As Integer = heap.FindIndex(key)
+                If index < 0 Then
+                    Console.WriteLine("BRAK")
+                Else
+                    heap.ChangeKey(index, newKey)
+                End If
             ElseIf heap.Count = 0 Then
                 Console.WriteLine("BRAK")
             Else

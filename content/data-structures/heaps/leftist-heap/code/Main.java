@@ -1,5 +1,5 @@
 // Kopiec lewicowy: kolejka priorytetowa ze scalaniem w czasie O(log n).
-// Wejście: k, q, a potem q poleceń: push a x, pop a, top a, merge a b.
+// Wejście: k, q, a potem q poleceń: push, push_all, pop, top, merge.
 // Wyjście: minimum kopca albo BRAK dla każdego pop i top.
 import java.util.ArrayList;
 import java.util.List;
@@ -37,6 +37,10 @@ public class Main {
             root = mergeTrees(root, new Node<>(key));
         }
 
+        void pushAll(T[] keys) {
+            root = mergeTrees(root, buildTree(keys, 0, keys.length));
+        }
+
         T pop() {
             T minimum = top();
             root = mergeTrees(root.left, root.right);
@@ -72,6 +76,19 @@ public class Main {
             a.rank = getRank(a.right) + 1;
             return a;
         }
+
+        // Buduje kopiec z kluczy o indeksach [start, end) w czasie liniowym.
+        private Node<T> buildTree(T[] keys, int start, int end) {
+            if (start == end) {
+                return null;
+            }
+            if (end - start == 1) {
+                return new Node<>(keys[start]);
+            }
+            int middle = (start + end) / 2;
+            return mergeTrees(buildTree(keys, start, middle),
+                              buildTree(keys, middle, end));
+        }
     }
 
     public static void main(String[] args) {
@@ -87,6 +104,12 @@ public class Main {
             LeftistHeap<Long> heap = heaps.get(scanner.nextInt());
             if (command.equals("push")) {
                 heap.push(scanner.nextLong());
+            } else if (command.equals("push_all")) {
+                Long[] keys = new Long[scanner.nextInt()];
+                for (int j = 0; j < keys.length; j++) {
+                    keys[j] = scanner.nextLong();
+                }
+                heap.pushAll(keys);
             } else if (command.equals("merge")) {
                 heap.merge(heaps.get(scanner.nextInt()));
             } else if (heap.isEmpty()) {

@@ -1,5 +1,5 @@
 // Kopiec lewicowy: kolejka priorytetowa ze scalaniem w czasie O(log n).
-// Wejście: k, q, a potem q poleceń: push a x, pop a, top a, merge a b.
+// Wejście: k, q, a potem q poleceń: push, push_all, pop, top, merge.
 // Wyjście: minimum kopca albo BRAK dla każdego pop i top.
 #include <assert.h>
 #include <stdio.h>
@@ -27,6 +27,13 @@ static void *allocate_zeroed(size_t count, size_t size) {
     return memory;
 }
 
+static Node *create_node(long long key) {
+    Node *node = allocate_zeroed(1, sizeof *node);
+    node->key = key;
+    node->rank = 1;
+    return node;
+}
+
 static int get_rank(const Node *node) {
     return node != NULL ? node->rank : 0;
 }
@@ -49,6 +56,19 @@ static Node *merge_trees(Node *a, Node *b) {
     return a;
 }
 
+// Buduje kopiec z kluczy o indeksach [start, end) w czasie liniowym.
+static Node *build_tree(const long long *keys, size_t start, size_t end) {
+    if (start == end) {
+        return NULL;
+    }
+    if (end - start == 1) {
+        return create_node(keys[start]);
+    }
+    size_t middle = (start + end) / 2;
+    return merge_trees(build_tree(keys, start, middle),
+                       build_tree(keys, middle, end));
+}
+
 // Przejmuje węzły drugiego kopca i zostawia go pustym.
 void heap_merge(LeftistHeap *heap, LeftistHeap *other) {
     if (heap != other) {
@@ -58,10 +78,11 @@ void heap_merge(LeftistHeap *heap, LeftistHeap *other) {
 }
 
 void heap_push(LeftistHeap *heap, long long key) {
-    Node *node = allocate_zeroed(1, sizeof *node);
-    node->key = key;
-    node->rank = 1;
-    heap->root = merge_trees(heap->root, node);
+    heap->root = merge_trees(heap->root, create_node(key));
+}
+
+void heap_push_all(LeftistHeap *heap, const long long *keys, size_t count) {
+    heap->root = merge_trees(heap->root, build_tree(keys, 0, count));
 }
 
 long long heap_top(const LeftistHeap *heap) {
@@ -96,11 +117,19 @@ int main(void) {
     size_t k = read_integer();
     size_t q = read_integer();
     LeftistHeap *heaps = allocate_zeroed(k, sizeof *heaps);
-    char command[8];
-    for (size_t i = 0; i < q && scanf("%7s", command) == 1; i++) {
+    char command[16];
+    for (size_t i = 0; i < q && scanf("%15s", command) == 1; i++) {
         LeftistHeap *heap = &heaps[read_integer()];
         if (strcmp(command, "push") == 0) {
             heap_push(heap, read_integer());
+        } else if (strcmp(command, "push_all") == 0) {
+            size_t count = read_integer();
+            long long *keys = allocate_zeroed(count, sizeof *keys);
+            for (size_t j = 0; j < count; j++) {
+                keys[j] = read_integer();
+            }
+            heap_push_all(heap, keys, count);
+            free(keys);
         } else if (strcmp(command, "merge") == 0) {
             heap_merge(heap, &heaps[read_integer()]);
         } else if (heap->root == NULL) {

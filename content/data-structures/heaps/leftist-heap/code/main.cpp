@@ -1,6 +1,7 @@
 // Kopiec lewicowy: kolejka priorytetowa ze scalaniem w czasie O(log n).
-// Wejście: k, q, a potem q poleceń: push a x, pop a, top a, merge a b.
+// Wejście: k, q, a potem q poleceń: push, push_all, pop, top, merge.
 // Wyjście: minimum kopca albo BRAK dla każdego pop i top.
+#include <cstddef>
 #include <iostream>
 #include <memory>
 #include <stdexcept>
@@ -29,6 +30,10 @@ public:
 
     void push(const Key& key) {
         root_ = merge_trees(std::move(root_), std::make_unique<Node>(key));
+    }
+
+    void push_all(const std::vector<Key>& keys) {
+        root_ = merge_trees(std::move(root_), build_tree(keys, 0, keys.size()));
     }
 
     Key pop() {
@@ -79,6 +84,20 @@ private:
         a->rank = get_rank(a->right) + 1;
         return a;
     }
+
+    // Buduje kopiec z kluczy o indeksach [start, end) w czasie liniowym.
+    static Link build_tree(const std::vector<Key>& keys, std::size_t start,
+                           std::size_t end) {
+        if (start == end) {
+            return nullptr;
+        }
+        if (end - start == 1) {
+            return std::make_unique<Node>(keys[start]);
+        }
+        const std::size_t middle = (start + end) / 2;
+        return merge_trees(build_tree(keys, start, middle),
+                           build_tree(keys, middle, end));
+    }
 };
 
 int main() {
@@ -96,6 +115,14 @@ int main() {
             long long key;
             std::cin >> key;
             heap.push(key);
+        } else if (command == "push_all") {
+            std::size_t count;
+            std::cin >> count;
+            std::vector<long long> keys(count);
+            for (long long& key : keys) {
+                std::cin >> key;
+            }
+            heap.push_all(keys);
         } else if (command == "merge") {
             int other_index;
             std::cin >> other_index;

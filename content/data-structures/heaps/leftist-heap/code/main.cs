@@ -1,5 +1,5 @@
 // Kopiec lewicowy: kolejka priorytetowa ze scalaniem w czasie O(log n).
-// Wejście: k, q, a potem q poleceń: push a x, pop a, top a, merge a b.
+// Wejście: k, q, a potem q poleceń: push, push_all, pop, top, merge.
 // Wyjście: minimum kopca albo BRAK dla każdego pop i top.
 #nullable enable
 using System;
@@ -27,6 +27,11 @@ sealed class LeftistHeap<T>
     public T Top() => GetRoot().Key;
 
     public void Push(T key) => root = MergeTrees(root, new Node(key));
+
+    public void PushAll(T[] keys)
+    {
+        root = MergeTrees(root, BuildTree(keys, 0, keys.Length));
+    }
 
     public T Pop()
     {
@@ -71,6 +76,22 @@ sealed class LeftistHeap<T>
         a.Rank = GetRank(a.Right) + 1;
         return a;
     }
+
+    // Buduje kopiec z kluczy o indeksach [start, end) w czasie liniowym.
+    static Node? BuildTree(T[] keys, int start, int end)
+    {
+        if (start == end)
+        {
+            return null;
+        }
+        if (end - start == 1)
+        {
+            return new Node(keys[start]);
+        }
+        int middle = (start + end) / 2;
+        return MergeTrees(BuildTree(keys, start, middle),
+                          BuildTree(keys, middle, end));
+    }
 }
 
 static class Program
@@ -94,6 +115,15 @@ static class Program
             if (command == "push")
             {
                 heap.Push(long.Parse(tokens.Dequeue()));
+            }
+            else if (command == "push_all")
+            {
+                var keys = new long[int.Parse(tokens.Dequeue())];
+                for (int j = 0; j < keys.Length; j++)
+                {
+                    keys[j] = long.Parse(tokens.Dequeue());
+                }
+                heap.PushAll(keys);
             }
             else if (command == "merge")
             {

@@ -1,9 +1,13 @@
 // Kopiec lewicowy: kolejka priorytetowa ze scalaniem w czasie O(log n).
-// Wejście: k, q, a potem q poleceń: push a x, pop a, top a, merge a b.
+// Wejście: k, q, a potem q poleceń: push, push_all, pop, top, merge.
 // Wyjście: minimum kopca albo BRAK dla każdego pop i top.
 'use strict';
 
 const fs = require('node:fs');
+
+function createNode(key) {
+  return {key, rank: 1, left: null, right: null};
+}
 
 // Ranga to liczba węzłów na prawej ścieżce.
 function getRank(node) {
@@ -26,6 +30,21 @@ function mergeTrees(a, b) {
   return a;
 }
 
+// Buduje kopiec z kluczy o indeksach [start, end) w czasie liniowym.
+function buildTree(keys, start, end) {
+  if (start === end) {
+    return null;
+  }
+  if (end - start === 1) {
+    return createNode(keys[start]);
+  }
+  const middle = Math.floor((start + end) / 2);
+  return mergeTrees(
+    buildTree(keys, start, middle),
+    buildTree(keys, middle, end),
+  );
+}
+
 class LeftistHeap {
   #root = null;
 
@@ -41,8 +60,11 @@ class LeftistHeap {
   }
 
   push(key) {
-    const node = {key, rank: 1, left: null, right: null};
-    this.#root = mergeTrees(this.#root, node);
+    this.#root = mergeTrees(this.#root, createNode(key));
+  }
+
+  pushAll(keys) {
+    this.#root = mergeTrees(this.#root, buildTree(keys, 0, keys.length));
   }
 
   pop() {
@@ -68,10 +90,12 @@ function main() {
   const [k, q] = header.map(Number);
   const heaps = Array.from({length: k}, () => new LeftistHeap());
   const answers = [];
-  for (const [command, heapIndex, argument] of commands.slice(0, q)) {
+  for (const [command, heapIndex, argument, ...keys] of commands.slice(0, q)) {
     const heap = heaps[Number(heapIndex)];
     if (command === 'push') {
       heap.push(Number(argument));
+    } else if (command === 'push_all') {
+      heap.pushAll(keys.map(Number));
     } else if (command === 'merge') {
       heap.merge(heaps[Number(argument)]);
     } else if (heap.isEmpty()) {

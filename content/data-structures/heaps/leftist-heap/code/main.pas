@@ -1,5 +1,5 @@
 // Kopiec lewicowy: kolejka priorytetowa ze scalaniem w czasie O(log n).
-// Wejście: k, q, a potem q poleceń: push a x, pop a, top a, merge a b.
+// Wejście: k, q, a potem q poleceń: push, push_all, pop, top, merge.
 // Wyjście: minimum kopca albo BRAK dla każdego pop i top.
 program Main;
 
@@ -16,6 +16,14 @@ type
     Rank: Integer; // Liczba węzłów na prawej ścieżce.
     Left, Right: TLeftistHeap;
   end;
+
+function CreateNode(Key: Int64): TLeftistHeap;
+begin
+  New(Result);
+  Result^ := Default(TNode);
+  Result^.Key := Key;
+  Result^.Rank := 1;
+end;
 
 function GetRank(Node: TLeftistHeap): Integer;
 begin
@@ -47,6 +55,21 @@ begin
   Result := A;
 end;
 
+// Buduje kopiec z kluczy o indeksach [Start, Finish) w czasie liniowym.
+function BuildTree(const Keys: array of Int64;
+  Start, Finish: Integer): TLeftistHeap;
+var
+  Middle: Integer;
+begin
+  if Start = Finish then
+    Exit(nil);
+  if Finish - Start = 1 then
+    Exit(CreateNode(Keys[Start]));
+  Middle := (Start + Finish) div 2;
+  Result := MergeTrees(BuildTree(Keys, Start, Middle),
+    BuildTree(Keys, Middle, Finish));
+end;
+
 // Przejmuje węzły drugiego kopca i zostawia go pustym.
 procedure Merge(var Heap, Other: TLeftistHeap);
 begin
@@ -57,14 +80,13 @@ begin
 end;
 
 procedure Push(var Heap: TLeftistHeap; Key: Int64);
-var
-  Node: TLeftistHeap;
 begin
-  New(Node);
-  Node^ := Default(TNode);
-  Node^.Key := Key;
-  Node^.Rank := 1;
-  Heap := MergeTrees(Heap, Node);
+  Heap := MergeTrees(Heap, CreateNode(Key));
+end;
+
+procedure PushAll(var Heap: TLeftistHeap; const Keys: array of Int64);
+begin
+  Heap := MergeTrees(Heap, BuildTree(Keys, 0, Length(Keys)));
 end;
 
 function GetTop(Heap: TLeftistHeap): Int64;
@@ -93,7 +115,8 @@ end;
 
 var
   Heaps: array of TLeftistHeap = nil;
-  K, Q, I, HeapIndex: Integer;
+  Keys: array of Int64 = nil;
+  K, Q, I, J, HeapIndex: Integer;
   Line: string;
   Tokens: TStringArray;
 begin
@@ -106,6 +129,13 @@ begin
     HeapIndex := StrToInt(Tokens[1]);
     if Tokens[0] = 'push' then
       Push(Heaps[HeapIndex], StrToInt64(Tokens[2]))
+    else if Tokens[0] = 'push_all' then
+    begin
+      SetLength(Keys, StrToInt(Tokens[2]));
+      for J := 0 to High(Keys) do
+        Keys[J] := StrToInt64(Tokens[3 + J]);
+      PushAll(Heaps[HeapIndex], Keys);
+    end
     else if Tokens[0] = 'merge' then
       Merge(Heaps[HeapIndex], Heaps[StrToInt(Tokens[2])])
     else if Heaps[HeapIndex] = nil then

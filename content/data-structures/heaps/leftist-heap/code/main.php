@@ -1,6 +1,6 @@
 <?php
 // Kopiec lewicowy: kolejka priorytetowa ze scalaniem w czasie O(log n).
-// Wejście: k, q, a potem q poleceń: push a x, pop a, top a, merge a b.
+// Wejście: k, q, a potem q poleceń: push, push_all, pop, top, merge.
 // Wyjście: minimum kopca albo BRAK dla każdego pop i top.
 declare(strict_types=1);
 
@@ -43,6 +43,13 @@ final class LeftistHeap
         $this->root = self::mergeTrees($this->root, new Node($key));
     }
 
+    /** @param list<int> $keys */
+    public function pushAll(array $keys): void
+    {
+        $tree = self::buildTree($keys, 0, count($keys));
+        $this->root = self::mergeTrees($this->root, $tree);
+    }
+
     public function pop(): int
     {
         $minimum = $this->top();
@@ -80,6 +87,22 @@ final class LeftistHeap
         $a->rank = self::getRank($a->right) + 1;
         return $a;
     }
+
+    // Buduje kopiec z kluczy o indeksach [$start, $end) w czasie liniowym.
+    private static function buildTree(array $keys, int $start, int $end): ?Node
+    {
+        if ($start === $end) {
+            return null;
+        }
+        if ($end - $start === 1) {
+            return new Node($keys[$start]);
+        }
+        $middle = intdiv($start + $end, 2);
+        return self::mergeTrees(
+            self::buildTree($keys, $start, $middle),
+            self::buildTree($keys, $middle, $end),
+        );
+    }
 }
 
 function main(): void
@@ -90,12 +113,15 @@ function main(): void
         $heaps[] = new LeftistHeap();
     }
     for ($i = 0; $i < $q; $i++) {
-        [$command, $heapIndex, $argument] = fscanf(STDIN, '%s %d %d');
-        $heap = $heaps[$heapIndex];
+        $tokens = preg_split('/\s+/', trim(fgets(STDIN)));
+        $command = $tokens[0];
+        $heap = $heaps[(int) $tokens[1]];
         if ($command === 'push') {
-            $heap->push($argument);
+            $heap->push((int) $tokens[2]);
+        } elseif ($command === 'push_all') {
+            $heap->pushAll(array_map('intval', array_slice($tokens, 3)));
         } elseif ($command === 'merge') {
-            $heap->merge($heaps[$argument]);
+            $heap->merge($heaps[(int) $tokens[2]]);
         } elseif ($heap->isEmpty()) {
             echo 'BRAK', PHP_EOL;
         } else {

@@ -1,5 +1,5 @@
 # Kopiec lewicowy: kolejka priorytetowa ze scalaniem w czasie O(log n).
-# Wejście: k, q, a potem q poleceń: push a x, pop a, top a, merge a b.
+# Wejście: k, q, a potem q poleceń: push, push_all, pop, top, merge.
 # Wyjście: minimum kopca albo BRAK dla każdego pop i top.
 from __future__ import annotations
 
@@ -31,6 +31,18 @@ def merge_trees(a: Node | None, b: Node | None) -> Node | None:
     return a
 
 
+def build_tree(keys: list[int], start: int, end: int) -> Node | None:
+    """Buduje kopiec z kluczy o indeksach [start, end) w czasie liniowym."""
+    if start == end:
+        return None
+    if end - start == 1:
+        return Node(keys[start])
+    middle = (start + end) // 2
+    a = build_tree(keys, start, middle)
+    b = build_tree(keys, middle, end)
+    return merge_trees(a, b)
+
+
 class LeftistHeap:
     def __init__(self) -> None:
         self._root: Node | None = None
@@ -45,6 +57,9 @@ class LeftistHeap:
 
     def push(self, key: int) -> None:
         self._root = merge_trees(self._root, Node(key))
+
+    def push_all(self, keys: list[int]) -> None:
+        self._root = merge_trees(self._root, build_tree(keys, 0, len(keys)))
 
     def pop(self) -> int:
         minimum = self.top()
@@ -67,6 +82,8 @@ def main() -> None:
         match command:
             case "push":
                 heap.push(int(arguments[0]))
+            case "push_all":
+                heap.push_all([int(key) for key in arguments[1:]])
             case "merge":
                 heap.merge(heaps[int(arguments[0])])
             case "pop":

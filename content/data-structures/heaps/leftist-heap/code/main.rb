@@ -1,5 +1,5 @@
 # Kopiec lewicowy: kolejka priorytetowa ze scalaniem w czasie O(log n).
-# Wejście: k, q, a potem q poleceń: push a x, pop a, top a, merge a b.
+# Wejście: k, q, a potem q poleceń: push, push_all, pop, top, merge.
 # Wyjście: minimum kopca albo BRAK dla każdego pop i top.
 
 # Na pustym kopcu top i pop zwracają nil.
@@ -21,6 +21,11 @@ class LeftistHeap
 
   def push(key)
     @root = merge_trees(@root, Node.new(key, 1))
+    self
+  end
+
+  def push_all(keys)
+    @root = merge_trees(@root, build_tree(keys, 0, keys.size))
     self
   end
 
@@ -47,6 +52,17 @@ class LeftistHeap
 
   private
 
+  # Buduje kopiec z kluczy o indeksach start...finish w czasie liniowym.
+  def build_tree(keys, start, finish)
+    return if start == finish
+    return Node.new(keys[start], 1) if finish - start == 1
+
+    middle = (start + finish) / 2
+    a = build_tree(keys, start, middle)
+    b = build_tree(keys, middle, finish)
+    merge_trees(a, b)
+  end
+
   def get_rank(node)
     node ? node.rank : 0
   end
@@ -67,10 +83,11 @@ def main
   k, q = $stdin.gets.split.map(&:to_i)
   heaps = Array.new(k) { LeftistHeap.new }
   q.times do
-    command, heap_index, argument = $stdin.gets.split
+    command, heap_index, argument, *keys = $stdin.gets.split
     heap = heaps[heap_index.to_i]
     case command
     when "push" then heap.push(argument.to_i)
+    when "push_all" then heap.push_all(keys.map(&:to_i))
     when "merge" then heap.merge!(heaps[argument.to_i])
     when "pop" then puts heap.pop || "BRAK"
     when "top" then puts heap.top || "BRAK"

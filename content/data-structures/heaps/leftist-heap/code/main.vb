@@ -1,5 +1,5 @@
 ' Kopiec lewicowy: kolejka priorytetowa ze scalaniem w czasie O(log n).
-' Wejście: k, q, a potem q poleceń: push a x, pop a, top a, merge a b.
+' Wejście: k, q, a potem q poleceń: push, push_all, pop, top, merge.
 ' Wyjście: minimum kopca albo BRAK dla każdego pop i top.
 Option Strict On
 
@@ -33,6 +33,10 @@ Class LeftistHeap(Of T As IComparable(Of T))
         root = MergeTrees(root, New Node With {.Key = key})
     End Sub
 
+    Public Sub PushAll(keys As T())
+        root = MergeTrees(root, BuildTree(keys, 0, keys.Length))
+    End Sub
+
     Public Function Pop() As T
         Dim minimum As T = Top()
         root = MergeTrees(root.Left, root.Right)
@@ -46,6 +50,21 @@ Class LeftistHeap(Of T As IComparable(Of T))
             other.root = Nothing
         End If
     End Sub
+
+    ' Buduje kopiec z kluczy o indeksach [start, finish) w czasie liniowym.
+    Private Shared Function BuildTree(
+        keys As T(), start As Integer, finish As Integer) As Node
+
+        If start = finish Then
+            Return Nothing
+        End If
+        If finish - start = 1 Then
+            Return New Node With {.Key = keys(start)}
+        End If
+        Dim middle As Integer = (start + finish) \ 2
+        Return MergeTrees(
+            BuildTree(keys, start, middle), BuildTree(keys, middle, finish))
+    End Function
 
     Private Shared Function GetRank(node As Node) As Integer
         Return If(node Is Nothing, 0, node.Rank)
@@ -91,6 +110,12 @@ Module Program
             Dim heap As LeftistHeap(Of Long) = heaps(Integer.Parse(tokens(1)))
             If command = "push" Then
                 heap.Push(Long.Parse(tokens(2)))
+            ElseIf command = "push_all" Then
+                Dim keys(Integer.Parse(tokens(2)) - 1) As Long
+                For j As Integer = 0 To keys.Length - 1
+                    keys(j) = Long.Parse(tokens(3 + j))
+                Next
+                heap.PushAll(keys)
             ElseIf command = "merge" Then
                 heap.Merge(heaps(Integer.Parse(tokens(2))))
             ElseIf heap.IsEmpty Then

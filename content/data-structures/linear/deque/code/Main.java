@@ -25,6 +25,14 @@ public class Main {
             return (T) items[getCellIndex(index)];
         }
 
+        T getFront() {
+            return get(0);
+        }
+
+        T getBack() {
+            return get(size - 1);
+        }
+
         void pushBack(T value) {
             growIfFull();
             items[getCellIndex(size)] = value;
@@ -40,14 +48,14 @@ public class Main {
         }
 
         T popBack() {
-            T value = get(size - 1);
+            T value = getBack();
             size--;
             items[getCellIndex(size)] = null;
             return value;
         }
 
         T popFront() {
-            T value = get(0);
+            T value = getFront();
             items[head] = null;
             head = getCellIndex(1);
             size--;
@@ -78,6 +86,8 @@ public class Main {
             case "push_back" -> deque.pushBack(input.nextLong());
             case "pop_front" -> System.out.println(deque.popFront());
             case "pop_back" -> System.out.println(deque.popBack());
+            case "front" -> System.out.println(deque.getFront());
+            case "back" -> System.out.println(deque.getBack());
             case "get" -> System.out.println(deque.get(input.nextInt()));
         }
     }

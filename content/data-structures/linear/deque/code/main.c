@@ -40,6 +40,14 @@ long long get_item(const Deque *deque, int index) {
     return deque->items[get_cell_index(deque, index)];
 }
 
+long long get_front(const Deque *deque) {
+    return get_item(deque, 0);
+}
+
+long long get_back(const Deque *deque) {
+    return get_item(deque, deque->size - 1);
+}
+
 static void grow_if_full(Deque *deque) {
     if (deque->size < deque->capacity) {
         return;
@@ -71,13 +79,13 @@ void push_front(Deque *deque, long long value) {
 
 // Oba pobrania wymagają niepustej kolejki.
 long long pop_back(Deque *deque) {
-    long long value = get_item(deque, deque->size - 1);
+    long long value = get_back(deque);
     deque->size--;
     return value;
 }
 
 long long pop_front(Deque *deque) {
-    long long value = get_item(deque, 0);
+    long long value = get_front(deque);
     deque->head = get_cell_index(deque, 1);
     deque->size--;
     return value;
@@ -105,6 +113,10 @@ static void run_command(Deque *deque, const char *command) {
         }
     } else if (deque->size == 0) {
         puts("BRAK");
+    } else if (strcmp(command, "front") == 0) {
+        printf("%lld\n", get_front(deque));
+    } else if (strcmp(command, "back") == 0) {
+        printf("%lld\n", get_back(deque));
     } else if (strcmp(command, "pop_front") == 0) {
         printf("%lld\n", pop_front(deque));
     } else {

@@ -22,6 +22,9 @@ public:
         return items_[get_cell_index(index)];
     }
 
+    T& front() { return get(0); }
+    T& back() { return get(size_ - 1); }
+
     void push_back(T value) {
         grow_if_full();
         items_[get_cell_index(size_)] = std::move(value);
@@ -37,13 +40,13 @@ public:
     }
 
     T pop_back() {
-        T value = std::move(get(size_ - 1));
+        T value = std::move(back());
         --size_;
         return value;
     }
 
     T pop_front() {
-        T value = std::move(get(0));
+        T value = std::move(front());
         head_ = get_cell_index(1);
         --size_;
         return value;
@@ -86,6 +89,10 @@ void run_command(Deque<long long>& deque) {
         std::cout << deque.pop_front() << '\n';
     } else if (command == "pop_back") {
         std::cout << deque.pop_back() << '\n';
+    } else if (command == "front") {
+        std::cout << deque.front() << '\n';
+    } else if (command == "back") {
+        std::cout << deque.back() << '\n';
     } else if (command == "get") {
         int index;
         std::cin >> index;

@@ -22,6 +22,10 @@ class Deque<T>
         return items[GetCellIndex(index)];
     }
 
+    public T GetFront() => Get(0);
+
+    public T GetBack() => Get(Size - 1);
+
     public void PushBack(T value)
     {
         GrowIfFull();
@@ -40,7 +44,7 @@ class Deque<T>
 
     public T PopBack()
     {
-        T value = Get(Size - 1);
+        T value = GetBack();
         Size--;
         Array.Clear(items, GetCellIndex(Size), 1);
         return value;
@@ -48,7 +52,7 @@ class Deque<T>
 
     public T PopFront()
     {
-        T value = Get(0);
+        T value = GetFront();
         Array.Clear(items, head, 1);
         head = GetCellIndex(1);
         Size--;
@@ -91,6 +95,12 @@ static class Program
                 break;
             case "pop_back":
                 Console.WriteLine(deque.PopBack());
+                break;
+            case "front":
+                Console.WriteLine(deque.GetFront());
+                break;
+            case "back":
+                Console.WriteLine(deque.GetBack());
                 break;
             case "get":
                 Console.WriteLine(deque.Get(int.Parse(tokens[1])));

@@ -22,6 +22,14 @@ class Deque {
     return exists ? this.#items[this.#getCellIndex(index)] : undefined;
   }
 
+  getFront() {
+    return this.get(0);
+  }
+
+  getBack() {
+    return this.get(this.#size - 1);
+  }
+
   pushBack(value) {
     this.#growIfFull();
     this.#items[this.#getCellIndex(this.#size)] = value;
@@ -40,7 +48,7 @@ class Deque {
     if (this.#size === 0) {
       return undefined;
     }
-    const value = this.get(this.#size - 1);
+    const value = this.getBack();
     this.#size--;
     this.#items[this.#getCellIndex(this.#size)] = undefined;
     return value;
@@ -50,7 +58,7 @@ class Deque {
     if (this.#size === 0) {
       return undefined;
     }
-    const value = this.get(0);
+    const value = this.getFront();
     this.#items[this.#head] = undefined;
     this.#head = this.#getCellIndex(1);
     this.#size--;
@@ -91,6 +99,12 @@ function main() {
         break;
       case 'pop_back':
         console.log(deque.popBack() ?? 'BRAK');
+        break;
+      case 'front':
+        console.log(deque.getFront() ?? 'BRAK');
+        break;
+      case 'back':
+        console.log(deque.getBack() ?? 'BRAK');
         break;
       case 'get':
         console.log(deque.get(Number(parameter)) ?? 'BRAK');

@@ -36,6 +36,16 @@ begin
   Result := Deque.Items[GetCellIndex(Deque, Index)];
 end;
 
+function GetFront(const Deque: TDeque): Int64;
+begin
+  Result := GetItem(Deque, 0);
+end;
+
+function GetBack(const Deque: TDeque): Int64;
+begin
+  Result := GetItem(Deque, Deque.Size - 1);
+end;
+
 procedure GrowIfFull(var Deque: TDeque);
 var
   Block: TItems = nil;
@@ -69,13 +79,13 @@ end;
 
 function PopBack(var Deque: TDeque): Int64;
 begin
-  Result := GetItem(Deque, Deque.Size - 1);
+  Result := GetBack(Deque);
   Dec(Deque.Size);
 end;
 
 function PopFront(var Deque: TDeque): Int64;
 begin
-  Result := GetItem(Deque, 0);
+  Result := GetFront(Deque);
   Deque.Head := GetCellIndex(Deque, 1);
   Dec(Deque.Size);
 end;
@@ -87,6 +97,8 @@ begin
     'push_back': PushBack(Deque, StrToInt64(Tokens[1]));
     'pop_front': WriteLn(PopFront(Deque));
     'pop_back': WriteLn(PopBack(Deque));
+    'front': WriteLn(GetFront(Deque));
+    'back': WriteLn(GetBack(Deque));
     'get': WriteLn(GetItem(Deque, StrToInt(Tokens[1])));
   end;
 end;

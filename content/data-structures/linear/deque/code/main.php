@@ -30,6 +30,16 @@ final class Deque implements Countable, IteratorAggregate
         return $this->items[$this->getCellIndex($index)];
     }
 
+    public function getFront(): mixed
+    {
+        return $this->get(0);
+    }
+
+    public function getBack(): mixed
+    {
+        return $this->get($this->size - 1);
+    }
+
     public function pushBack(mixed $value): void
     {
         $this->growIfFull();
@@ -48,7 +58,7 @@ final class Deque implements Countable, IteratorAggregate
 
     public function popBack(): mixed
     {
-        $value = $this->get($this->size - 1);
+        $value = $this->getBack();
         $this->size--;
         $this->items[$this->getCellIndex($this->size)] = null;
         return $value;
@@ -56,7 +66,7 @@ final class Deque implements Countable, IteratorAggregate
 
     public function popFront(): mixed
     {
-        $value = $this->get(0);
+        $value = $this->getFront();
         $this->items[$this->head] = null;
         $this->head = $this->getCellIndex(1);
         $this->size--;
@@ -105,6 +115,12 @@ function runCommand(Deque $deque, string $line): void
             break;
         case 'pop_back':
             echo $deque->popBack(), PHP_EOL;
+            break;
+        case 'front':
+            echo $deque->getFront(), PHP_EOL;
+            break;
+        case 'back':
+            echo $deque->getBack(), PHP_EOL;
             break;
         case 'get':
             echo $deque->get($parameter), PHP_EOL;

@@ -26,6 +26,12 @@ class Deque(Generic[T]):
             raise IndexError(f"invalid index {index}")
         return self._items[self._get_cell_index(index)]
 
+    def get_front(self) -> T:
+        return self[0]
+
+    def get_back(self) -> T:
+        return self[self._size - 1]
+
     def push_back(self, value: T) -> None:
         self._grow_if_full()
         self._items[self._get_cell_index(self._size)] = value
@@ -39,13 +45,13 @@ class Deque(Generic[T]):
         self._size += 1
 
     def pop_back(self) -> T:
-        value = self[self._size - 1]
+        value = self.get_back()
         self._size -= 1
         self._items[self._get_cell_index(self._size)] = None
         return value
 
     def pop_front(self) -> T:
-        value = self[0]
+        value = self.get_front()
         self._items[self._head] = None
         self._head = self._get_cell_index(1)
         self._size -= 1
@@ -74,6 +80,10 @@ def main() -> None:
                     print(deque.pop_front())
                 case ["pop_back"]:
                     print(deque.pop_back())
+                case ["front"]:
+                    print(deque.get_front())
+                case ["back"]:
+                    print(deque.get_back())
                 case ["get", index]:
                     print(deque[int(index)])
         except IndexError:

@@ -18,6 +18,14 @@ class Deque
     @items[cell_index(index)] if index >= 0 && index < size
   end
 
+  def front
+    self[0]
+  end
+
+  def back
+    self[size - 1]
+  end
+
   def push_back(value)
     grow_if_full
     @items[cell_index(size)] = value
@@ -37,7 +45,7 @@ class Deque
   def pop_back
     return nil if size.zero?
 
-    value = self[size - 1]
+    value = back
     @size -= 1
     @items[cell_index(size)] = nil
     value
@@ -46,7 +54,7 @@ class Deque
   def pop_front
     return nil if size.zero?
 
-    value = self[0]
+    value = front
     @items[@head] = nil
     @head = cell_index(1)
     @size -= 1
@@ -81,6 +89,8 @@ def main
     when "push_back" then deque.push_back(parameter.to_i)
     when "pop_front" then puts deque.pop_front || "BRAK"
     when "pop_back" then puts deque.pop_back || "BRAK"
+    when "front" then puts deque.front || "BRAK"
+    when "back" then puts deque.back || "BRAK"
     when "get" then puts deque[parameter.to_i] || "BRAK"
     end
   end

@@ -28,6 +28,14 @@ Class Deque(Of T)
         End Get
     End Property
 
+    Public Function GetFront() As T
+        Return Item(0)
+    End Function
+
+    Public Function GetBack() As T
+        Return Item(_size - 1)
+    End Function
+
     Public Sub PushBack(value As T)
         GrowIfFull()
         _items(GetCellIndex(_size)) = value
@@ -43,14 +51,14 @@ Class Deque(Of T)
     End Sub
 
     Public Function PopBack() As T
-        Dim value As T = Item(_size - 1)
+        Dim value As T = GetBack()
         _size -= 1
         _items(GetCellIndex(_size)) = Nothing
         Return value
     End Function
 
     Public Function PopFront() As T
-        Dim value As T = Item(0)
+        Dim value As T = GetFront()
         _items(_head) = Nothing
         _head = GetCellIndex(1)
         _size -= 1
@@ -92,6 +100,10 @@ Module Program
                 Console.WriteLine(deque.PopFront())
             Case "pop_back"
                 Console.WriteLine(deque.PopBack())
+            Case "front"
+                Console.WriteLine(deque.GetFront())
+            Case "back"
+                Console.WriteLine(deque.GetBack())
             Case "get"
                 Console.WriteLine(deque(Integer.Parse(tokens(1))))
         End Select

@@ -3,6 +3,7 @@
 // Wyjście: usunięte numery (lub BRAK), potem lista od przodu i od tyłu.
 import java.util.HashMap;
 import java.util.Map;
+import java.util.Objects;
 import java.util.Scanner;
 import java.util.StringJoiner;
 import java.util.function.Consumer;
@@ -62,6 +63,16 @@ public class Main {
             return node.value;
         }
 
+        // Zwraca pierwszy węzeł o podanej wartości albo null.
+        Node<T> find(T value) {
+            for (Node<T> v = sentinel.next; v != sentinel; v = v.next) {
+                if (Objects.equals(v.value, value)) {
+                    return v;
+                }
+            }
+            return null;
+        }
+
         void forEach(Consumer<T> action) {
             for (Node<T> v = sentinel.next; v != sentinel; v = v.next) {
                 action.accept(v.value);
@@ -113,6 +124,10 @@ public class Main {
         for (int i = 0; i < commandCount; i++) {
             String command = input.next();
             switch (command) {
+                case "find" -> {
+                    Node<Integer> node = list.find(input.nextInt());
+                    System.out.println(node != null ? "TAK" : "NIE");
+                }
                 case "remove" -> {
                     runRemoval(list, nodes, nodes.get(input.nextInt()));
                 }

@@ -65,6 +65,17 @@ int remove_node(Node *node) {
     return value;
 }
 
+// Zwraca pierwszy węzeł o podanej wartości albo NULL.
+Node *find_node(const DoublyLinkedList *list, int value) {
+    const Node *end = &list->sentinel;
+    for (Node *node = end->next; node != end; node = node->next) {
+        if (node->value == value) {
+            return node;
+        }
+    }
+    return NULL;
+}
+
 void free_list(DoublyLinkedList *list) {
     Node *node = list->sentinel.next;
     while (node != &list->sentinel) {
@@ -105,6 +116,8 @@ static void run_command(DoublyLinkedList *list, Node *nodes[],
     } else if (strcmp(command, "insert_before") == 0) {
         Node *next = nodes[read_number()];
         inserted = insert_before(next, read_number());
+    } else if (strcmp(command, "find") == 0) {
+        puts(find_node(list, read_number()) != NULL ? "TAK" : "NIE");
     } else if (strcmp(command, "remove") == 0) {
         run_removal(nodes, nodes[read_number()]);
     } else if (strcmp(command, "pop_front") == 0) {

@@ -51,6 +51,16 @@ public:
         return insert_before(&sentinel_, std::move(value));
     }
 
+    // Zwraca pierwszy węzeł o podanej wartości albo nullptr.
+    Node* find(const T& value) {
+        for (Node* v = sentinel_.next; v != &sentinel_; v = v->next) {
+            if (v->value == value) {
+                return v;
+            }
+        }
+        return nullptr;
+    }
+
     // Dzięki wartownikowi każdy węzeł ma obu sąsiadów.
     T remove(Node* node) {
         T value = std::move(node->value);
@@ -93,6 +103,9 @@ void run_command(List& list, NodeIndex& nodes) {
     } else if (command == "insert_before") {
         std::cin >> y >> x;
         nodes[x] = list.insert_before(nodes[y], x);
+    } else if (command == "find") {
+        std::cin >> x;
+        std::cout << (list.find(x) ? "TAK\n" : "NIE\n");
     } else if (command == "remove") {
         std::cin >> x;
         run_removal(list, nodes, nodes[x]);

@@ -58,6 +58,19 @@ class DoublyLinkedList<T>
         return node.Value;
     }
 
+    // Zwraca pierwszy węzeł o podanej wartości albo null.
+    public Node<T>? Find(T value)
+    {
+        for (var v = sentinel.Next; v != sentinel; v = v.Next)
+        {
+            if (Equals(v.Value, value))
+            {
+                return v;
+            }
+        }
+        return null;
+    }
+
     public IEnumerable<T> GetValues()
     {
         for (var v = sentinel.Next; v != sentinel; v = v.Next)
@@ -117,6 +130,10 @@ static class Program
                     break;
                 case "insert_before":
                     RegisterNode(list.InsertBefore(nodes[args[0]], args[1]));
+                    break;
+                case "find":
+                    bool isFound = list.Find(args[0]) != null;
+                    Console.WriteLine(isFound ? "TAK" : "NIE");
                     break;
                 case "remove":
                     RunRemoval(nodes.GetValueOrDefault(args[0]));

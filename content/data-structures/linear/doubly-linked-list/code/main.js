@@ -52,6 +52,17 @@ class DoublyLinkedList {
     return node.value;
   }
 
+  // Zwraca pierwszy węzeł o podanej wartości albo null.
+  find(value) {
+    const end = this.#sentinel;
+    for (let node = end.next; node !== end; node = node.next) {
+      if (node.value === value) {
+        return node;
+      }
+    }
+    return null;
+  }
+
   *[Symbol.iterator]() {
     const end = this.#sentinel;
     for (let node = end.next; node !== end; node = node.next) {
@@ -90,6 +101,9 @@ function runCommand(list, nodes, [command, ...parameters]) {
       break;
     case 'insert_before':
       nodes[x] = list.insertBefore(nodes[Number(parameters[0])], x);
+      break;
+    case 'find':
+      console.log(list.find(x) ? 'TAK' : 'NIE');
       break;
     case 'remove':
       runRemoval(list, nodes, nodes[x]);

@@ -74,6 +74,16 @@ begin
   Dispose(Node);
 end;
 
+// Zwraca pierwszy węzeł o podanej wartości albo nil.
+function FindNode(const List: TDoublyLinkedList; Value: Integer): PNode;
+begin
+  Result := List.Sentinel^.Next;
+  while (Result <> List.Sentinel) and (Result^.Value <> Value) do
+    Result := Result^.Next;
+  if Result = List.Sentinel then
+    Result := nil;
+end;
+
 procedure FreeList(var List: TDoublyLinkedList);
 begin
   while GetFirst(List) <> nil do
@@ -107,6 +117,11 @@ begin
     'push_back': Nodes[X] := PushBack(List, X);
     'insert_after': Nodes[X] := InsertAfter(Nodes[StrToInt(Tokens[1])], X);
     'insert_before': Nodes[X] := InsertBefore(Nodes[StrToInt(Tokens[1])], X);
+    'find':
+      if FindNode(List, X) <> nil then
+        WriteLn('TAK')
+      else
+        WriteLn('NIE');
     'remove': RunRemoval(Nodes[X]);
     'pop_front': RunRemoval(GetFirst(List));
     'pop_back': RunRemoval(GetLast(List));

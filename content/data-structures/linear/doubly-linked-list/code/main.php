@@ -74,6 +74,18 @@ final class DoublyLinkedList
         return $node->value;
     }
 
+    /** Zwraca pierwszy węzeł o podanej wartości. */
+    public function find(mixed $value): ?Node
+    {
+        $end = $this->sentinel;
+        for ($node = $end->next; $node !== $end; $node = $node->next) {
+            if ($node->value === $value) {
+                return $node;
+            }
+        }
+        return null;
+    }
+
     public function getValues(): Generator
     {
         $end = $this->sentinel;
@@ -123,6 +135,9 @@ function main(): void
                 break;
             case 'insert_before':
                 $nodes[$x] = $list->insertBefore($nodes[(int) $tokens[1]], $x);
+                break;
+            case 'find':
+                echo $list->find($x) ? 'TAK' : 'NIE', PHP_EOL;
                 break;
             case 'remove':
                 runRemoval($list, $nodes, $nodes[$x]);

@@ -53,6 +53,15 @@ class DoublyLinkedList(Generic[T]):
         node.next.previous = node.previous
         return node.value
 
+    def find(self, value: T) -> Node[T] | None:
+        """Zwraca pierwszy węzeł o podanej wartości."""
+        node = self._sentinel.next
+        while node is not self._sentinel:
+            if node.value == value:
+                return node
+            node = node.next
+        return None
+
     def __iter__(self) -> Iterator[T]:
         node = self._sentinel.next
         while node is not self._sentinel:
@@ -92,6 +101,8 @@ def main() -> None:
                 nodes[x] = tracks.insert_before(nodes[y], x)
             case ["remove", x]:
                 run_removal(nodes.get(x))
+            case ["find", x]:
+                print("TAK" if tracks.find(x) else "NIE")
             case ["pop_front"]:
                 run_removal(tracks.first)
             case ["pop_back"]:

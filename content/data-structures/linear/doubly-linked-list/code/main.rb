@@ -52,6 +52,13 @@ class DoublyLinkedList
     node.value
   end
 
+  # Zwraca pierwszy węzeł o podanej wartości albo nil.
+  def find_node(value)
+    node = @sentinel.next
+    node = node.next until node.equal?(@sentinel) || node.value == value
+    node unless node.equal?(@sentinel)
+  end
+
   def each
     return to_enum unless block_given?
 
@@ -94,6 +101,7 @@ def main
     in ["push_back", x] then nodes[x] = list.push_back(x)
     in ["insert_after", y, x] then nodes[x] = list.insert_after(nodes[y], x)
     in ["insert_before", y, x] then nodes[x] = list.insert_before(nodes[y], x)
+    in ["find", x] then puts list.find_node(x) ? "TAK" : "NIE"
     in ["remove", x] then run_removal(list, nodes, nodes[x])
     in ["pop_front"] then run_removal(list, nodes, list.first_node)
     in ["pop_back"] then run_removal(list, nodes, list.last_node)

@@ -56,6 +56,15 @@ Class DoublyLinkedList(Of T)
         Return node.Value
     End Function
 
+    ' Zwraca pierwszy węzeł o podanej wartości albo Nothing.
+    Public Function Find(value As T) As Node(Of T)
+        Dim node As Node(Of T) = _sentinel.NextNode
+        While node IsNot _sentinel AndAlso Not Equals(node.Value, value)
+            node = node.NextNode
+        End While
+        Return If(node Is _sentinel, Nothing, node)
+    End Function
+
     Public Iterator Function GetValues() As IEnumerable(Of T)
         Dim node As Node(Of T) = _sentinel.NextNode
         While node IsNot _sentinel
@@ -109,6 +118,10 @@ Module Program
         For i As Integer = 1 To commandCount
             Dim tokens As String() = Console.ReadLine().Trim().Split()
             Select Case tokens(0)
+                Case "find"
+                    Dim x As Integer = Integer.Parse(tokens(1))
+                    Dim isFound As Boolean = Tracks.Find(x) IsNot Nothing
+                    Console.WriteLine(If(isFound, "TAK", "NIE"))
                 Case "remove"
                     Dim x As Integer = Integer.Parse(tokens(1))
                     RunRemoval(Nodes.GetValueOrDefault(x))

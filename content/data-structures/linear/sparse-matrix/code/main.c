@@ -1,6 +1,7 @@
-// Macierz rzadka w formacie CSR: budowa, odczyt i mnożenie przez wektor.
-// Wejście: n, m, t, potem t trójek i j v, wektor x, q oraz q par i j.
+// Macierz rzadka w formacie CSR: budowa, odczyt, zapis i mnożenie przez wektor.
+// Wejście: n, m, t, t trójek i j v, u, u przypisań, wektor x, q oraz q par i j.
 // Wyjście: trzy tablice CSR, iloczyn Ax i odczytane elementy.
+#include <stdbool.h>
 #include <stdio.h>
 #include <stdlib.h>
 
@@ -26,14 +27,18 @@ static void *allocate_array(int count, size_t item_size) {
     return array;
 }
 
+static void *resize_array(void *array, int count, size_t item_size) {
+    array = realloc(array, (size_t)count * item_size);
+    if (array == NULL) {
+        exit(EXIT_FAILURE);
+    }
+    return array;
+}
+
 static int compare_positions(const void *first, const void *second) {
     const Entry *a = first;
     const Entry *b = second;
     return a->row != b->row ? a->row - b->row : a->column - b->column;
-}
-
-static int compare_columns(const void *first, const void *second) {
-    return *(const int *)first - *(const int *)second;
 }
 
 // Zmienia kolejność wpisów w tablicy entries.
@@ -73,12 +78,67 @@ void free_matrix(SparseMatrix *matrix) {
     free(matrix->values);
 }
 
-long long get_value(const SparseMatrix *matrix, int row, int column) {
+// Zwraca indeks, pod którym element leży albo powinien zostać wstawiony.
+static int find_index(const SparseMatrix *matrix, int row, int column) {
     int start = matrix->row_starts[row];
-    size_t length = (size_t)(matrix->row_starts[row + 1] - start);
-    const int *found = bsearch(&column, matrix->columns + start, length,
-                               sizeof column, compare_columns);
-    return found != NULL ? matrix->values[found - matrix->columns] : 0;
+    int end = matrix->row_starts[row + 1];
+    while (start < end) {
+        int middle = start + (end - start) / 2;
+        if (matrix->columns[middle] < column) {
+            start = middle + 1;
+        } else {
+            end = middle;
+        }
+    }
+    return start;
+}
+
+long long get_value(const SparseMatrix *matrix, int row, int column) {
+    int k = find_index(matrix, row, column);
+    int end = matrix->row_starts[row + 1];
+    return k < end && matrix->columns[k] == column ? matrix->values[k] : 0;
+}
+
+static void insert_at(SparseMatrix *matrix, int k, int column,
+                      long long value) {
+    int count = ++matrix->value_count;
+    matrix->columns = resize_array(matrix->columns, count, sizeof column);
+    matrix->values = resize_array(matrix->values, count, sizeof value);
+    for (int i = count - 1; i > k; i--) {
+        matrix->columns[i] = matrix->columns[i - 1];
+        matrix->values[i] = matrix->values[i - 1];
+    }
+    matrix->columns[k] = column;
+    matrix->values[k] = value;
+}
+
+static void remove_at(SparseMatrix *matrix, int k) {
+    matrix->value_count--;
+    for (int i = k; i < matrix->value_count; i++) {
+        matrix->columns[i] = matrix->columns[i + 1];
+        matrix->values[i] = matrix->values[i + 1];
+    }
+}
+
+static void shift_rows_after(SparseMatrix *matrix, int row, int offset) {
+    for (int i = row + 1; i <= matrix->row_count; i++) {
+        matrix->row_starts[i] += offset;
+    }
+}
+
+// Wpisanie zera usuwa element z tablic.
+void set_value(SparseMatrix *matrix, int row, int column, long long value) {
+    int k = find_index(matrix, row, column);
+    bool is_stored = get_value(matrix, row, column) != 0;
+    if (is_stored && value != 0) {
+        matrix->values[k] = value;
+    } else if (is_stored) {
+        remove_at(matrix, k);
+        shift_rows_after(matrix, row, -1);
+    } else if (value != 0) {
+        insert_at(matrix, k, column, value);
+        shift_rows_after(matrix, row, 1);
+    }
 }
 
 // Zwraca nową tablicę, którą zwalnia wywołujący.
@@ -132,6 +192,12 @@ int main(void) {
     int row_count = (int)read_number();
     int column_count = (int)read_number();
     SparseMatrix matrix = read_matrix(row_count);
+    int update_count = (int)read_number();
+    for (int i = 0; i < update_count; i++) {
+        int row = (int)read_number();
+        int column = (int)read_number();
+        set_value(&matrix, row, column, read_number());
+    }
     long long *x = allocate_array(column_count, sizeof *x);
     for (int column = 0; column < column_count; column++) {
         x[column] = read_number();

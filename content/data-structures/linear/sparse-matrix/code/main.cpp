@@ -1,5 +1,5 @@
-// Macierz rzadka w formacie CSR: budowa, odczyt i mnożenie przez wektor.
-// Wejście: n, m, t, potem t trójek i j v, wektor x, q oraz q par i j.
+// Macierz rzadka w formacie CSR: budowa, odczyt, zapis i mnożenie przez wektor.
+// Wejście: n, m, t, t trójek i j v, u, u przypisań, wektor x, q oraz q par i j.
 // Wyjście: trzy tablice CSR, iloczyn Ax i odczytane elementy.
 #include <algorithm>
 #include <cstddef>
@@ -50,13 +50,26 @@ public:
     const std::vector<long long>& values() const { return values_; }
 
     long long get_value(int row, int column) const {
-        const auto start = columns_.begin() + row_starts_[row];
-        const auto end = columns_.begin() + row_starts_[row + 1];
-        const auto found = std::lower_bound(start, end, column);
-        if (found == end || *found != column) {
-            return 0;
+        const int k = find_index(row, column);
+        const int end = row_starts_[row + 1];
+        return k < end && columns_[k] == column ? values_[k] : 0;
+    }
+
+    // Wpisanie zera usuwa element z tablic.
+    void set_value(int row, int column, long long value) {
+        const int k = find_index(row, column);
+        const bool is_stored = get_value(row, column) != 0;
+        if (is_stored && value != 0) {
+            values_[k] = value;
+        } else if (is_stored) {
+            columns_.erase(columns_.begin() + k);
+            values_.erase(values_.begin() + k);
+            shift_rows_after(row, -1);
+        } else if (value != 0) {
+            columns_.insert(columns_.begin() + k, column);
+            values_.insert(values_.begin() + k, value);
+            shift_rows_after(row, 1);
         }
-        return values_[found - columns_.begin()];
     }
 
     std::vector<long long>
@@ -71,6 +84,20 @@ public:
     }
 
 private:
+    // Zwraca indeks, pod którym element leży albo powinien zostać wstawiony.
+    int find_index(int row, int column) const {
+        const auto start = columns_.begin() + row_starts_[row];
+        const auto end = columns_.begin() + row_starts_[row + 1];
+        const auto found = std::lower_bound(start, end, column);
+        return static_cast<int>(found - columns_.begin());
+    }
+
+    void shift_rows_after(int row, int offset) {
+        for (std::size_t i = row + 1; i < row_starts_.size(); ++i) {
+            row_starts_[i] += offset;
+        }
+    }
+
     // Wiersz i zajmuje indeksy [row_starts_[i], row_starts_[i + 1]).
     std::vector<int> row_starts_;
     std::vector<int> columns_;
@@ -92,11 +119,18 @@ int main() {
     for (Entry& entry : entries) {
         std::cin >> entry.row >> entry.column >> entry.value;
     }
+    SparseMatrix matrix(row_count, std::move(entries));
+    int update_count;
+    std::cin >> update_count;
+    for (int i = 0; i < update_count; ++i) {
+        Entry update;
+        std::cin >> update.row >> update.column >> update.value;
+        matrix.set_value(update.row, update.column, update.value);
+    }
     std::vector<long long> x(column_count);
     for (long long& value : x) {
         std::cin >> value;
     }
-    const SparseMatrix matrix(row_count, std::move(entries));
     print_line(matrix.row_starts());
     print_line(matrix.columns());
     print_line(matrix.values());

@@ -1,5 +1,5 @@
-// Macierz rzadka w formacie CSR: budowa, odczyt i mnożenie przez wektor.
-// Wejście: n, m, t, potem t trójek i j v, wektor x, q oraz q par i j.
+// Macierz rzadka w formacie CSR: budowa, odczyt, zapis i mnożenie przez wektor.
+// Wejście: n, m, t, t trójek i j v, u, u przypisań, wektor x, q oraz q par i j.
 // Wyjście: trzy tablice CSR, iloczyn Ax i odczytane elementy.
 using System;
 using System.Collections.Generic;
@@ -42,10 +42,31 @@ class SparseMatrix
 
     public long GetValue(int row, int column)
     {
-        int start = rowStarts[row];
-        int length = rowStarts[row + 1] - start;
-        int k = columns.BinarySearch(start, length, column, comparer: null);
+        int k = FindIndex(row, column);
         return k >= 0 ? values[k] : 0;
+    }
+
+    // Wpisanie zera usuwa element z tablic.
+    public void SetValue(int row, int column, long value)
+    {
+        int k = FindIndex(row, column);
+        bool isStored = k >= 0;
+        if (isStored && value != 0)
+        {
+            values[k] = value;
+        }
+        else if (isStored)
+        {
+            columns.RemoveAt(k);
+            values.RemoveAt(k);
+            ShiftRowsAfter(row, -1);
+        }
+        else if (value != 0)
+        {
+            columns.Insert(~k, column);
+            values.Insert(~k, value);
+            ShiftRowsAfter(row, 1);
+        }
     }
 
     public long[] MultiplyVector(long[] x)
@@ -59,6 +80,22 @@ class SparseMatrix
             }
         }
         return product;
+    }
+
+    // Ujemny wynik k oznacza brak elementu; jego miejsce to indeks ~k.
+    int FindIndex(int row, int column)
+    {
+        int start = rowStarts[row];
+        int length = rowStarts[row + 1] - start;
+        return columns.BinarySearch(start, length, column, comparer: null);
+    }
+
+    void ShiftRowsAfter(int row, int offset)
+    {
+        for (int i = row + 1; i < rowStarts.Length; i++)
+        {
+            rowStarts[i] += offset;
+        }
     }
 }
 
@@ -78,12 +115,17 @@ static class Program
         {
             entries[k] = new Entry(ReadInt(), ReadInt(), ReadLong());
         }
+        var matrix = new SparseMatrix(rowCount, entries);
+        int updateCount = ReadInt();
+        for (int i = 0; i < updateCount; i++)
+        {
+            matrix.SetValue(ReadInt(), ReadInt(), ReadLong());
+        }
         var x = new long[columnCount];
         for (int column = 0; column < columnCount; column++)
         {
             x[column] = ReadLong();
         }
-        var matrix = new SparseMatrix(rowCount, entries);
         Console.WriteLine(string.Join(" ", matrix.RowStarts));
         Console.WriteLine(string.Join(" ", matrix.Columns));
         Console.WriteLine(string.Join(" ", matrix.Values));

@@ -1,5 +1,5 @@
-// Macierz rzadka w formacie CSR: budowa, odczyt i mnożenie przez wektor.
-// Wejście: n, m, t, potem t trójek i j v, wektor x, q oraz q par i j.
+// Macierz rzadka w formacie CSR: budowa, odczyt, zapis i mnożenie przez wektor.
+// Wejście: n, m, t, t trójek i j v, u, u przypisań, wektor x, q oraz q par i j.
 // Wyjście: trzy tablice CSR, iloczyn Ax i odczytane elementy.
 'use strict';
 
@@ -37,20 +37,26 @@ class SparseMatrix {
   }
 
   getValue(row, column) {
-    let start = this.rowStarts[row];
-    let end = this.rowStarts[row + 1];
-    while (start < end) {
-      const middle = Math.floor((start + end) / 2);
-      if (this.columns[middle] === column) {
-        return this.values[middle];
-      }
-      if (this.columns[middle] < column) {
-        start = middle + 1;
-      } else {
-        end = middle;
-      }
+    const k = this.#findIndex(row, column);
+    const end = this.rowStarts[row + 1];
+    return k < end && this.columns[k] === column ? this.values[k] : 0;
+  }
+
+  // Wpisanie zera usuwa element z tablic.
+  setValue(row, column, value) {
+    const k = this.#findIndex(row, column);
+    const isStored = this.getValue(row, column) !== 0;
+    if (isStored && value !== 0) {
+      this.values[k] = value;
+    } else if (isStored) {
+      this.columns.splice(k, 1);
+      this.values.splice(k, 1);
+      this.#shiftRowsAfter(row, -1);
+    } else if (value !== 0) {
+      this.columns.splice(k, 0, column);
+      this.values.splice(k, 0, value);
+      this.#shiftRowsAfter(row, 1);
     }
-    return 0;
   }
 
   multiplyVector(x) {
@@ -61,6 +67,27 @@ class SparseMatrix {
       }
     }
     return product;
+  }
+
+  // Zwraca indeks, pod którym element leży albo powinien zostać wstawiony.
+  #findIndex(row, column) {
+    let start = this.rowStarts[row];
+    let end = this.rowStarts[row + 1];
+    while (start < end) {
+      const middle = Math.floor((start + end) / 2);
+      if (this.columns[middle] < column) {
+        start = middle + 1;
+      } else {
+        end = middle;
+      }
+    }
+    return start;
+  }
+
+  #shiftRowsAfter(row, offset) {
+    for (let i = row + 1; i < this.rowStarts.length; i++) {
+      this.rowStarts[i] += offset;
+    }
   }
 }
 
@@ -74,8 +101,12 @@ function main() {
     column: readNumber(),
     value: readNumber(),
   }));
-  const x = Array.from({length: columnCount}, readNumber);
   const matrix = new SparseMatrix(rowCount, entries);
+  const updateCount = readNumber();
+  for (let i = 0; i < updateCount; i++) {
+    matrix.setValue(readNumber(), readNumber(), readNumber());
+  }
+  const x = Array.from({length: columnCount}, readNumber);
   console.log(matrix.rowStarts.join(' '));
   console.log(matrix.columns.join(' '));
   console.log(matrix.values.join(' '));

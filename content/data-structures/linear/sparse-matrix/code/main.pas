@@ -1,5 +1,5 @@
-// Macierz rzadka w formacie CSR: budowa, odczyt i mnożenie przez wektor.
-// Wejście: n, m, t, potem t trójek i j v, wektor x, q oraz q par i j.
+// Macierz rzadka w formacie CSR: budowa, odczyt, zapis i mnożenie przez wektor.
+// Wejście: n, m, t, t trójek i j v, u, u przypisań, wektor x, q oraz q par i j.
 // Wyjście: trzy tablice CSR, iloczyn Ax i odczytane elementy.
 program Main;
 
@@ -41,10 +41,13 @@ begin
   SetLength(Result.RowStarts, RowCount + 1);
   SetLength(Result.Columns, Length(Entries));
   SetLength(Result.Values, Length(Entries));
-  // Po sortowaniu wpisy dotyczące tej samej komórki sąsiadują ze sobą.
   Sorted := TFPList.Create;
   for K := 0 to High(Entries) do
     Sorted.Add(@Entries[K]);
+  // Tasujemy, bo dla dwóch sklejonych ciągów rosnących Sort jest kwadratowe.
+  for K := 1 to High(Entries) do
+    Sorted.Exchange(K, Random(K + 1));
+  // Po sortowaniu wpisy dotyczące tej samej komórki sąsiadują ze sobą.
   Sorted.Sort(@ComparePositions);
   ValueCount := 0;
   K := 0;
@@ -73,7 +76,8 @@ begin
     Inc(Result.RowStarts[Row + 1], Result.RowStarts[Row]);
 end;
 
-function GetValue(const Matrix: TSparseMatrix; Row, Column: Integer): Int64;
+// Zwraca indeks, pod którym element leży albo powinien zostać wstawiony.
+function FindIndex(const Matrix: TSparseMatrix; Row, Column: Integer): Int64;
 var
   Start, Finish, Middle: Int64;
 begin
@@ -82,14 +86,56 @@ begin
   while Start < Finish do
   begin
     Middle := (Start + Finish) div 2;
-    if Matrix.Columns[Middle] = Column then
-      Exit(Matrix.Values[Middle]);
     if Matrix.Columns[Middle] < Column then
       Start := Middle + 1
     else
       Finish := Middle;
   end;
-  Result := 0;
+  Result := Start;
+end;
+
+function GetValue(const Matrix: TSparseMatrix; Row, Column: Integer): Int64;
+var
+  K: Int64;
+begin
+  K := FindIndex(Matrix, Row, Column);
+  if (K < Matrix.RowStarts[Row + 1]) and (Matrix.Columns[K] = Column) then
+    Result := Matrix.Values[K]
+  else
+    Result := 0;
+end;
+
+procedure ShiftRowsAfter(var Matrix: TSparseMatrix; Row, Offset: Integer);
+var
+  I: Integer;
+begin
+  for I := Row + 1 to High(Matrix.RowStarts) do
+    Inc(Matrix.RowStarts[I], Offset);
+end;
+
+// Wpisanie zera usuwa element z tablic.
+procedure SetValue(var Matrix: TSparseMatrix; Row, Column: Integer;
+  Value: Int64);
+var
+  K: Int64;
+  IsStored: Boolean;
+begin
+  K := FindIndex(Matrix, Row, Column);
+  IsStored := GetValue(Matrix, Row, Column) <> 0;
+  if IsStored and (Value <> 0) then
+    Matrix.Values[K] := Value
+  else if IsStored then
+  begin
+    Delete(Matrix.Columns, K, 1);
+    Delete(Matrix.Values, K, 1);
+    ShiftRowsAfter(Matrix, Row, -1);
+  end
+  else if Value <> 0 then
+  begin
+    Insert(Int64(Column), Matrix.Columns, K);
+    Insert(Value, Matrix.Values, K);
+    ShiftRowsAfter(Matrix, Row, 1);
+  end;
 end;
 
 function MultiplyVector(const Matrix: TSparseMatrix;
@@ -121,16 +167,24 @@ var
   Entries: array of TEntry = nil;
   X: TNumbers = nil;
   Matrix: TSparseMatrix;
-  RowCount, ColumnCount, EntryCount, QueryCount, Row, Column, I: Integer;
+  RowCount, ColumnCount, EntryCount, UpdateCount, QueryCount: Integer;
+  Row, Column, I: Integer;
+  Value: Int64;
 begin
   Read(RowCount, ColumnCount, EntryCount);
   SetLength(Entries, EntryCount);
   for I := 0 to EntryCount - 1 do
     Read(Entries[I].Row, Entries[I].Column, Entries[I].Value);
+  Matrix := CreateMatrix(RowCount, Entries);
+  Read(UpdateCount);
+  for I := 1 to UpdateCount do
+  begin
+    Read(Row, Column, Value);
+    SetValue(Matrix, Row, Column, Value);
+  end;
   SetLength(X, ColumnCount);
   for I := 0 to ColumnCount - 1 do
     Read(X[I]);
-  Matrix := CreateMatrix(RowCount, Entries);
   PrintLine(Matrix.RowStarts);
   PrintLine(Matrix.Columns);
   PrintLine(Matrix.Values);

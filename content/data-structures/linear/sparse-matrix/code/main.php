@@ -1,6 +1,6 @@
 <?php
-// Macierz rzadka w formacie CSR: budowa, odczyt i mnożenie przez wektor.
-// Wejście: n, m, t, potem t trójek i j v, wektor x, q oraz q par i j.
+// Macierz rzadka w formacie CSR: budowa, odczyt, zapis i mnożenie przez wektor.
+// Wejście: n, m, t, t trójek i j v, u, u przypisań, wektor x, q oraz q par i j.
 // Wyjście: trzy tablice CSR, iloczyn Ax i odczytane elementy.
 declare(strict_types=1);
 
@@ -54,20 +54,28 @@ final class SparseMatrix
 
     public function getValue(int $row, int $column): int
     {
-        $start = $this->rowStarts[$row];
+        $k = $this->findIndex($row, $column);
         $end = $this->rowStarts[$row + 1];
-        while ($start < $end) {
-            $middle = intdiv($start + $end, 2);
-            if ($this->columns[$middle] === $column) {
-                return $this->values[$middle];
-            }
-            if ($this->columns[$middle] < $column) {
-                $start = $middle + 1;
-            } else {
-                $end = $middle;
-            }
+        $isStored = $k < $end && $this->columns[$k] === $column;
+        return $isStored ? $this->values[$k] : 0;
+    }
+
+    /** Wpisanie zera usuwa element z tablic. */
+    public function setValue(int $row, int $column, int $value): void
+    {
+        $k = $this->findIndex($row, $column);
+        $isStored = $this->getValue($row, $column) !== 0;
+        if ($isStored && $value !== 0) {
+            $this->values[$k] = $value;
+        } elseif ($isStored) {
+            array_splice($this->columns, $k, 1);
+            array_splice($this->values, $k, 1);
+            $this->shiftRowsAfter($row, -1);
+        } elseif ($value !== 0) {
+            array_splice($this->columns, $k, 0, [$column]);
+            array_splice($this->values, $k, 0, [$value]);
+            $this->shiftRowsAfter($row, 1);
         }
-        return 0;
     }
 
     public function multiplyVector(array $x): array
@@ -80,6 +88,29 @@ final class SparseMatrix
             }
         }
         return $product;
+    }
+
+    /** Zwraca indeks, pod którym element leży albo ma zostać wstawiony. */
+    private function findIndex(int $row, int $column): int
+    {
+        $start = $this->rowStarts[$row];
+        $end = $this->rowStarts[$row + 1];
+        while ($start < $end) {
+            $middle = intdiv($start + $end, 2);
+            if ($this->columns[$middle] < $column) {
+                $start = $middle + 1;
+            } else {
+                $end = $middle;
+            }
+        }
+        return $start;
+    }
+
+    private function shiftRowsAfter(int $row, int $offset): void
+    {
+        for ($i = $row + 1; $i <= $this->rowCount; $i++) {
+            $this->rowStarts[$i] += $offset;
+        }
     }
 }
 
@@ -94,11 +125,15 @@ function main(): void
     for ($k = 0; $k < $entryCount; $k++) {
         $entries[] = new Entry($readNumber(), $readNumber(), $readNumber());
     }
+    $matrix = new SparseMatrix($rowCount, $entries);
+    $updateCount = $readNumber();
+    for ($i = 0; $i < $updateCount; $i++) {
+        $matrix->setValue($readNumber(), $readNumber(), $readNumber());
+    }
     $x = [];
     for ($column = 0; $column < $columnCount; $column++) {
         $x[] = $readNumber();
     }
-    $matrix = new SparseMatrix($rowCount, $entries);
     echo implode(' ', $matrix->rowStarts), PHP_EOL;
     echo implode(' ', $matrix->columns), PHP_EOL;
     echo implode(' ', $matrix->values), PHP_EOL;

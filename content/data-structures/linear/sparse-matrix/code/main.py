@@ -1,5 +1,5 @@
-# Macierz rzadka w formacie CSR: budowa, odczyt i mnożenie przez wektor.
-# Wejście: n, m, t, potem t trójek i j v, wektor x, q oraz q par i j.
+# Macierz rzadka w formacie CSR: budowa, odczyt, zapis i mnożenie przez wektor.
+# Wejście: n, m, t, t trójek i j v, u, u przypisań, wektor x, q oraz q par i j.
 # Wyjście: trzy tablice CSR, iloczyn Ax i odczytane elementy.
 import sys
 from bisect import bisect_left
@@ -35,6 +35,22 @@ class SparseMatrix:
         k = bisect_left(self.columns, column, start, end)
         return self.values[k] if k < end and self.columns[k] == column else 0
 
+    def set_value(self, row: int, column: int, value: int) -> None:
+        """Wpisanie zera usuwa element z tablic."""
+        start, end = self.row_starts[row], self.row_starts[row + 1]
+        k = bisect_left(self.columns, column, start, end)
+        is_stored = k < end and self.columns[k] == column
+        if is_stored and value != 0:
+            self.values[k] = value
+        elif is_stored:
+            del self.columns[k]
+            del self.values[k]
+            self._shift_rows_after(row, -1)
+        elif value != 0:
+            self.columns.insert(k, column)
+            self.values.insert(k, value)
+            self._shift_rows_after(row, 1)
+
     def multiply_vector(self, x: list[int]) -> list[int]:
         product = [0] * (len(self.row_starts) - 1)
         for row in range(len(product)):
@@ -42,13 +58,19 @@ class SparseMatrix:
                 product[row] += self.values[k] * x[self.columns[k]]
         return product
 
+    def _shift_rows_after(self, row: int, offset: int) -> None:
+        for i in range(row + 1, len(self.row_starts)):
+            self.row_starts[i] += offset
+
 
 def main() -> None:
     numbers = map(int, sys.stdin.read().split())
     row_count, column_count, entry_count = islice(numbers, 3)
     entries = [Entry(*islice(numbers, 3)) for _ in range(entry_count)]
-    x = list(islice(numbers, column_count))
     matrix = SparseMatrix(row_count, entries)
+    for _ in range(next(numbers)):
+        matrix.set_value(*islice(numbers, 3))
+    x = list(islice(numbers, column_count))
     print(*matrix.row_starts)
     print(*matrix.columns)
     print(*matrix.values)

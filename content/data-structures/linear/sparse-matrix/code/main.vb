@@ -1,5 +1,5 @@
-' Macierz rzadka w formacie CSR: budowa, odczyt i mnożenie przez wektor.
-' Wejście: n, m, t, potem t trójek i j v, wektor x, q oraz q par i j.
+' Macierz rzadka w formacie CSR: budowa, odczyt, zapis i mnożenie przez wektor.
+' Wejście: n, m, t, t trójek i j v, u, u przypisań, wektor x, q oraz q par i j.
 ' Wyjście: trzy tablice CSR, iloczyn Ax i odczytane elementy.
 Option Strict On
 Option Infer On
@@ -40,11 +40,26 @@ Class SparseMatrix
     End Sub
 
     Public Function GetValue(row As Integer, column As Integer) As Long
-        Dim start As Integer = RowStarts(row)
-        Dim length As Integer = RowStarts(row + 1) - start
-        Dim k As Integer = Columns.BinarySearch(start, length, column, Nothing)
+        Dim k As Integer = FindIndex(row, column)
         Return If(k >= 0, Values(k), 0)
     End Function
+
+    ' Wpisanie zera usuwa element z tablic.
+    Public Sub SetValue(row As Integer, column As Integer, value As Long)
+        Dim k As Integer = FindIndex(row, column)
+        Dim isStored As Boolean = k >= 0
+        If isStored AndAlso value <> 0 Then
+            Values(k) = value
+        ElseIf isStored Then
+            Columns.RemoveAt(k)
+            Values.RemoveAt(k)
+            ShiftRowsAfter(row, -1)
+        ElseIf value <> 0 Then
+            Columns.Insert(Not k, column)
+            Values.Insert(Not k, value)
+            ShiftRowsAfter(row, 1)
+        End If
+    End Sub
 
     Public Function MultiplyVector(x As Long()) As Long()
         Dim rowCount As Integer = RowStarts.Length - 1
@@ -56,6 +71,19 @@ Class SparseMatrix
         Next
         Return product
     End Function
+
+    ' Ujemny wynik k oznacza brak elementu; jego miejsce to indeks Not k.
+    Private Function FindIndex(row As Integer, column As Integer) As Integer
+        Dim start As Integer = RowStarts(row)
+        Dim length As Integer = RowStarts(row + 1) - start
+        Return Columns.BinarySearch(start, length, column, Nothing)
+    End Function
+
+    Private Sub ShiftRowsAfter(row As Integer, offset As Integer)
+        For i As Integer = row + 1 To RowStarts.Length - 1
+            RowStarts(i) += offset
+        Next
+    End Sub
 End Class
 
 Module Program
@@ -71,11 +99,17 @@ Module Program
             entries(k).Column = Integer.Parse(tokens.Dequeue())
             entries(k).Value = Long.Parse(tokens.Dequeue())
         Next
+        Dim matrix As New SparseMatrix(rowCount, entries)
+        Dim updateCount As Integer = Integer.Parse(tokens.Dequeue())
+        For i As Integer = 1 To updateCount
+            Dim row As Integer = Integer.Parse(tokens.Dequeue())
+            Dim column As Integer = Integer.Parse(tokens.Dequeue())
+            matrix.SetValue(row, column, Long.Parse(tokens.Dequeue()))
+        Next
         Dim x(columnCount - 1) As Long
         For column As Integer = 0 To columnCount - 1
             x(column) = Long.Parse(tokens.Dequeue())
         Next
-        Dim matrix As New SparseMatrix(rowCount, entries)
         Console.WriteLine(String.Join(" ", matrix.RowStarts))
         Console.WriteLine(String.Join(" ", matrix.Columns))
         Console.WriteLine(String.Join(" ", matrix.Values))
