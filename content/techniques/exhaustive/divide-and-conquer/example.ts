@@ -106,7 +106,7 @@ export default defineExample({
     }
     yield {
       state: {tiles},
-      message: `Płytka ${tiles.length} była ostatnia. Odkryty został tylko odpływ na polu (${row}, ${column}).`,
+      message: `Płytka ${tiles.length} była ostatnia. Nieprzykryty pozostał tylko odpływ na polu (${row}, ${column}).`,
     };
   },
   draw: drawState,

@@ -75,5 +75,12 @@ export default defineCases({
       7_654_321_987,
       7_654_321_980,
     ),
+    // The subset is the limit's binary expansion, which has bits 32 and 33.
+    createCase(
+      'mask wider than 32 bits',
+      random.array(34, exponent => 2 ** exponent),
+      16_765_432_198,
+      16_765_432_198,
+    ),
   ],
 });

@@ -69,13 +69,13 @@ static class Program
         var numbers = new Queue<int>(tokens.Select(int.Parse));
         int n = numbers.Dequeue();
         int m = numbers.Dequeue();
-        var formula = new int [m][];
+        var clauses = new List<int[]>();
         for (int i = 0; i < m; i++)
         {
-            formula[i] = ReadClause(numbers).ToArray();
+            clauses.Add(ReadClause(numbers).ToArray());
         }
 
-        var model = Dpll(formula);
+        var model = Dpll(clauses.ToArray());
 
         if (model is null)
         {

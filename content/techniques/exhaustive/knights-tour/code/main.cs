@@ -70,10 +70,8 @@ static class Program
         {
             return null;
         }
-        var board = Enumerable.Range(0, n)
-                        .Select(
-                            _ => new int[n])
-                        .ToArray();
+        int[] CreateRow(int _) => new int[n];
+        int[][] board = Enumerable.Range(0, n).Select(CreateRow).ToArray();
         return ExtendTour(board, start, 1) ? board : null;
     }
 

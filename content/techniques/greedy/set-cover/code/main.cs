@@ -8,7 +8,7 @@ using System.Linq;
 
 static class Program
 {
-    static List<int>? GreedySetCover(int n, int[][] sets)
+    static List<int>? GreedySetCover(int n, List<int[]> sets)
     {
         var uncovered = Enumerable.Range(0, n).ToHashSet();
         var chosen = new List<int>();
@@ -36,14 +36,15 @@ static class Program
         var numbers = new Queue<int>(tokens.Select(int.Parse));
         int n = numbers.Dequeue();
         int m = numbers.Dequeue();
-        var sets = new int [m][];
+        var sets = new List<int[]>();
         for (int i = 0; i < m; i++)
         {
-            sets[i] = new int[numbers.Dequeue()];
-            for (int j = 0; j < sets[i].Length; j++)
+            var elements = new int[numbers.Dequeue()];
+            for (int j = 0; j < elements.Length; j++)
             {
-                sets[i][j] = numbers.Dequeue();
+                elements[j] = numbers.Dequeue();
             }
+            sets.Add(elements);
         }
 
         var chosen = GreedySetCover(n, sets);
