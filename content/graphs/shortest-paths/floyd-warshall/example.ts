@@ -159,7 +159,7 @@ export default defineExample({
     'dla k = 0, 1, …, n − 1 wykonuj',
     '  jeżeli d[k][k] < 0 to',
     '    zwróć „ujemny cykl”',
-    '  dla każdej pary i ≠ k, j ≠ k wykonuj',
+    '  dla każdej pary i, j ≠ k wykonuj',
     '    x ← d[i][k] + d[k][j]',
     '    jeżeli x < d[i][j] to',
     '      d[i][j] ← x',

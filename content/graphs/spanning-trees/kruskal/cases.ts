@@ -70,6 +70,12 @@ function createRandomCase(
   return createCase(name, n, edges);
 }
 
+const sortedRun = random.array<Edge>(30_000, weight => [
+  weight % 100,
+  (weight + 1) % 100,
+  weight,
+]);
+
 export default defineCases({
   input:
     'Liczba wierzchołków $n \\ge 1$ i liczba krawędzi $m$, a potem $m$ krawędzi nieskierowanych: dwa końce o numerach od $0$ do $n - 1$ i całkowita waga od $-10^9$ do $10^9$.',
@@ -105,5 +111,7 @@ export default defineCases({
     ),
     createRandomCase('many ties', 40, 120, 2),
     createRandomCase('large', 2500, 25_000, 1e9),
+    // Quicksort with a middle pivot takes quadratic time on this edge order.
+    createCase('two sorted runs of weights', 100, [...sortedRun, ...sortedRun]),
   ],
 });

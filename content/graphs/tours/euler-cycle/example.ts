@@ -17,13 +17,13 @@ import {
 } from './algorithm';
 
 const LINES: Record<State['action'], number[]> = {
-  reject: [1, 2],
-  start: [1, 3],
-  push: [6, 7],
-  pop: [8, 9],
-  finish: [10],
+  reject: [1, 2, 3],
+  start: [1, 2, 4],
+  push: [7, 8],
+  pop: [9, 10],
+  finish: [11],
 };
-const RETURN_CYCLE_LINE = 11;
+const RETURN_CYCLE_LINE = 12;
 
 function createCycleEdges(vertices: number[]): number[][] {
   return vertices.map((u, index) => [
@@ -92,7 +92,7 @@ function drawState(state: State, graph: GraphInput): Drawing {
   );
   return addCaption(
     drawing,
-    `stos: ${stack.join(' ') || 'pusty'}\nwynik C: ${cycle.join(' ') || 'pusty'}`,
+    `stos: ${stack.join(', ') || 'pusty'}\nwynik C: ${cycle.join(', ') || 'pusty'}`,
     {tone: 'neutral', size: 13},
   );
 }
@@ -116,7 +116,8 @@ export default defineExample({
     }),
   },
   pseudocode: [
-    'jeżeli m = 0 lub jest nieparzysty stopień to',
+    'jeżeli m = 0 lub',
+    '    jest nieparzysty stopień to',
     '  zwróć brak',
     'C ← pusty ciąg, włóż s na stos',
     'dopóki stos nie jest pusty wykonuj',

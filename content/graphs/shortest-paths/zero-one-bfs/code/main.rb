@@ -7,6 +7,7 @@ def zero_one_bfs(graph, source)
   distances = Array.new(graph.size, Float::INFINITY)
   distances[source] = 0
   # Odległości w kolejce nie maleją i różnią się najwyżej o 1.
+  # Tablica w Ruby wykonuje shift i unshift w zamortyzowanym czasie stałym.
   queue = [[0, source]]
   until queue.empty?
     distance, u = queue.shift

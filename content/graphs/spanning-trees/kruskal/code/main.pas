@@ -5,17 +5,12 @@ program Main;
 
 {$mode objfpc}{$H+}
 
-uses
-  Generics.Collections, Generics.Defaults, Math;
-
 type
   TEdge = record
     U, V: Integer;
     Weight: Int64;
   end;
   TEdges = array of TEdge;
-  TEdgeComparer = specialize TComparer<TEdge>;
-  TEdgeArrayHelper = specialize TArrayHelper<TEdge>;
   TUnionFind = array of record
     Parent, Size: Integer;
   end;
@@ -63,26 +58,56 @@ begin
   Result := True;
 end;
 
-function CompareWeights(constref A, B: TEdge): Integer;
+// Sortuje przez scalanie fragment [L, R) tablicy Edges.
+procedure SortRange(var Edges, Buffer: TEdges; L, R: Integer);
+var
+  Middle, I, J, K: Integer;
 begin
-  Result := CompareValue(A.Weight, B.Weight);
+  if R - L < 2 then
+    Exit;
+  Middle := (L + R) div 2;
+  SortRange(Edges, Buffer, L, Middle);
+  SortRange(Edges, Buffer, Middle, R);
+  for K := L to R - 1 do
+    Buffer[K] := Edges[K];
+  I := L;
+  J := Middle;
+  for K := L to R - 1 do
+    if (J = R) or ((I < Middle) and (Buffer[I].Weight <= Buffer[J].Weight)) then
+    begin
+      Edges[K] := Buffer[I];
+      Inc(I);
+    end
+    else
+    begin
+      Edges[K] := Buffer[J];
+      Inc(J);
+    end;
+end;
+
+// Biblioteczne TArrayHelper.Sort działa w czasie kwadratowym na przykład
+// dla dwóch sklejonych ciągów rosnących, dlatego sortujemy sami.
+function SortByWeight(const Edges: TEdges): TEdges;
+var
+  Buffer: TEdges = nil;
+begin
+  Result := Copy(Edges);
+  SetLength(Buffer, Length(Edges));
+  SortRange(Result, Buffer, 0, Length(Edges));
 end;
 
 // Dla grafu niespójnego zwraca las, czyli mniej niż N - 1 krawędzi.
 function Kruskal(N: Integer; const Edges: TEdges): TEdges;
 var
-  SortedEdges: TEdges;
   Sets: TUnionFind;
   Edge: TEdge;
   TreeSize: Integer;
 begin
-  SortedEdges := Copy(Edges);
-  TEdgeArrayHelper.Sort(SortedEdges, TEdgeComparer.Construct(@CompareWeights));
   Sets := CreateSets(N);
   Result := nil;
   SetLength(Result, N - 1);
   TreeSize := 0;
-  for Edge in SortedEdges do
+  for Edge in SortByWeight(Edges) do
     // Krawędź wewnątrz jednego zbioru zamknęłaby cykl.
     if UniteSets(Sets, Edge.U, Edge.V) then
     begin

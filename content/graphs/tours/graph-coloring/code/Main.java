@@ -3,19 +3,18 @@
 // Wyjście: liczba kolorów i kolory wierzchołków; BRAK, gdy graf ma pętlę.
 import java.util.ArrayList;
 import java.util.Arrays;
-import java.util.Comparator;
 import java.util.List;
 import java.util.Optional;
 import java.util.Scanner;
 import java.util.StringJoiner;
+import java.util.stream.IntStream;
 
 public class Main {
     static Optional<int[]> colorGraph(List<List<Integer>> graph) {
         int n = graph.size();
-        Integer[] order = new Integer[n];
-        Arrays.setAll(order, v -> v);
+        var order = new ArrayList<>(IntStream.range(0, n).boxed().toList());
         // Sortowanie jest stabilne: przy remisie wygrywa mniejszy numer.
-        Arrays.sort(order, Comparator.comparingInt(v -> - graph.get(v).size()));
+        order.sort((u, v) -> graph.get(v).size() - graph.get(u).size());
 
         int[] colors = new int[n]; // Zero oznacza brak koloru.
         // blockedFor[c] == u oznacza, że któryś sąsiad u ma kolor c.
