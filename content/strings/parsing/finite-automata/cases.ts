@@ -53,7 +53,7 @@ const longMultiple = 997n * BigInt(random.string(20_000, '123456789'));
 
 export default defineCases({
   input:
-    'Liczba stanów $k \\ge 1$ i alfabet zapisany jako jedno słowo z różnych liter angielskich lub cyfr. Dalej $k$ wierszy dla stanów od 0, który jest początkowy: przejścia po kolejnych znakach alfabetu, a na końcu 1 dla stanu akceptującego lub 0. Potem liczba $m$ i $m$ słów w osobnych wierszach, o długości od 0 do $100\\,000$.',
+    'Liczba stanów $k \\ge 1$ i alfabet zapisany jako jedno słowo z różnych liter angielskich lub cyfr. Dalej $k$ wierszy, po jednym na stan, zaczynając od początkowego stanu 0. Wiersz podaje przejścia po kolejnych znakach alfabetu, a na końcu 1, jeśli stan jest akceptujący, albo 0, jeśli nie jest. Potem liczba $m$ i $m$ słów w osobnych wierszach, o długości od 0 do $100\\,000$.',
   output:
     '`TAK` lub `NIE` dla każdego słowa. Znak spoza alfabetu powoduje odrzucenie.',
   cases: [

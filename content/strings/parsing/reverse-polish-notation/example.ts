@@ -48,10 +48,10 @@ const LINES: Record<State['action'], number[]> = {
   push: [2],
   rejectMissingOperand: [4],
   selectOperands: [5, 6],
-  rejectDivisionByZero: [7],
-  apply: [7],
-  rejectExtraOperands: [8],
-  finish: [9],
+  rejectDivisionByZero: [7, 8],
+  apply: [9],
+  rejectExtraOperands: [10],
+  finish: [11],
 };
 
 function parseToken(text: string): Token {
@@ -101,7 +101,18 @@ function validateStack({stack}: State): void {
   }
 }
 
-function describeState({action, index, stack, tokens}: ViewState): string {
+/** Formats `operator` with the two topmost numbers of `stack` as its operands. */
+function formatOperation(stack: number[], operator: Token): string {
+  const [left, right] = stack.slice(-2);
+  const rightText =
+    right < 0 ? `(${formatDecimal(right)})` : formatDecimal(right);
+  return `${formatDecimal(left)} ${formatToken(operator)} ${rightText}`;
+}
+
+function describeState(
+  {action, index, stack, tokens}: ViewState,
+  previousStack: number[],
+): string {
   const [top, belowTop] = stack.map(value => formatDecimal(value)).reverse();
   switch (action) {
     case 'start':
@@ -111,7 +122,7 @@ function describeState({action, index, stack, tokens}: ViewState): string {
     case 'selectOperands':
       return `Operator „${formatToken(tokens[index])}” zdejmuje najpierw b = ${top}, a potem a = ${belowTop}.`;
     case 'apply':
-      return `Obliczamy a ${formatToken(tokens[index])} b i wkładamy wynik: ${top}.`;
+      return `Obliczamy ${formatOperation(previousStack, tokens[index])} i wkładamy wynik: ${top}.`;
     case 'finish':
       return `Na stosie została jedna liczba. Wartość wyrażenia to ${top}.`;
     case 'rejectMissingOperand':
@@ -174,7 +185,7 @@ function drawState(state: ViewState): Drawing {
 }
 
 export default defineExample({
-  title: 'Obliczanie wyrażenia w ONP',
+  title: 'Kalkulator ONP',
   fields: {
     expression: defineTextField({
       label: 'Wyrażenie w ONP',
@@ -202,6 +213,8 @@ export default defineExample({
     '    jeżeli rozmiar < 2 to zwróć brak',
     '    b ← zdejmij',
     '    a ← zdejmij',
+    '    jeżeli t = „/” oraz b = 0 to',
+    '      zwróć brak',
     '    włóż oblicz(a, t, b)',
     'jeżeli rozmiar ≠ 1 to zwróć brak',
     'zwróć szczyt stosu',
@@ -212,6 +225,7 @@ export default defineExample({
     states.forEach(validateStack);
     const capacity = Math.max(1, ...states.map(({stack}) => stack.length));
     let operationCount = 0;
+    let previousStack: number[] = [];
     for (const state of states) {
       if (state.action === 'apply') {
         operationCount++;
@@ -220,12 +234,13 @@ export default defineExample({
       yield {
         state: viewState,
         line: LINES[state.action],
-        message: describeState(viewState),
+        message: describeState(viewState, previousStack),
         counters: {
           Działania: operationCount,
           'Rozmiar stosu': state.stack.length,
         },
       };
+      previousStack = state.stack;
     }
   },
   draw: drawState,

@@ -33,13 +33,13 @@ const MAX_TOKEN_COUNT = 15;
 const MAX_OPERAND_LENGTH = 3;
 const LINES: Record<State['action'], number[]> = {
   start: [1],
-  writeOperand: [2],
-  pushParenthesis: [3],
-  popEnclosed: [5],
-  discardParenthesis: [6],
-  popPreceding: [8, 9, 10],
-  pushOperator: [11],
-  popRemaining: [12],
+  writeOperand: [2, 3],
+  pushParenthesis: [4],
+  popEnclosed: [6],
+  discardParenthesis: [7],
+  popPreceding: [9, 10, 11],
+  pushOperator: [12],
+  popRemaining: [13],
   finish: [],
 };
 
@@ -216,7 +216,8 @@ export default defineExample({
   },
   pseudocode: [
     'dla każdego tokenu t wykonuj',
-    '  jeżeli t jest argumentem to wypisz t',
+    '  jeżeli t jest argumentem to',
+    '    wypisz t',
     '  jeżeli t = „(” to włóż t',
     '  jeżeli t = „)” to',
     '    zdejmuj i wypisuj aż do „(”',

@@ -23,6 +23,15 @@ const LINES: Record<State['action'], number[]> = {
   finish: [11],
 };
 
+const EQUAL_CHARACTERS_LINES = [4, 5, 7, 8, 9];
+
+function getLines({action, cell}: State, a: string, b: string): number[] {
+  const [i, j] = cell;
+  return action === 'fill' && a[i - 1] === b[j - 1]
+    ? EQUAL_CHARACTERS_LINES
+    : LINES[action];
+}
+
 function describeFill({table, cell}: State, a: string, b: string): string {
   const [i, j] = cell;
   const diagonal = table[i - 1][j - 1];
@@ -120,7 +129,7 @@ export default defineExample({
       const changes = state.edits.filter(({operation}) => operation !== 'keep');
       yield {
         state,
-        line: LINES[state.action],
+        line: getLines(state, a, b),
         counters: {'Obliczone pola': cellCount, Operacje: changes.length},
         message: describeState(state, a, b),
       };

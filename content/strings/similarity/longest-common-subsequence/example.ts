@@ -46,7 +46,7 @@ function describeState(state: State, a: string, b: string): string {
 }
 
 export default defineExample({
-  title: 'Szukanie wspólnego podciągu',
+  title: 'Wspólny podciąg',
   fields: {
     a: defineTextField({
       label: 'Napis a',

@@ -37,7 +37,7 @@ function createCase(
 
 export default defineCases({
   input:
-    'Liczba nazwisk $q$, a potem $q$ wierszy. W każdym jest nazwisko złożone z od 1 do 100 małych lub wielkich liter od `A` do `Z`.',
+    'Liczba nazwisk $q$, a potem $q$ wierszy. W każdym jest nazwisko mające od 1 do 100 małych lub wielkich liter od `A` do `Z`.',
   output: 'Kod Soundex każdego nazwiska w osobnym wierszu.',
   cases: [
     createCase(
