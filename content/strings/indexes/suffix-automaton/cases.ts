@@ -37,6 +37,19 @@ function createCase(name: string, text: string, patterns: string[]): TestCase {
   };
 }
 
+/** A substring of "aa...abb...b" is determined by its counts of both letters. */
+function createTwoRunCase(
+  name: string,
+  aCount: number,
+  bCount: number,
+): TestCase {
+  return {
+    name,
+    input: formatLines(['a'.repeat(aCount) + 'b'.repeat(bCount), 2, 'a', 'b']),
+    expected: formatLines([(aCount + 1) * (bCount + 1) - 1, aCount, bCount]),
+  };
+}
+
 export default defineCases({
   input:
     'Wiersz z tekstem, być może pusty, wiersz z liczbą $q$ i $q$ wierszy z niepustymi wzorcami. Każdy napis ma najwyżej $100\\,000$ małych liter od `a` do `z`.',
@@ -58,5 +71,10 @@ export default defineCases({
       random.array(200, () => random.string(random.integer(1, 12), 'ab')),
     ),
     createCase('more than 2^31 substrings', random.string(65_600), []),
+    createTwoRunCase(
+      'state order that is quadratic for quicksort',
+      50_000,
+      25_000,
+    ),
   ],
 });

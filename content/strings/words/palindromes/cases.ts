@@ -27,7 +27,7 @@ const longHalf = random.string(15000, 'abAłŁż ,7');
 
 export default defineCases({
   input:
-    'Liczba $q$, a pod nią $q$ wierszy tekstu w UTF-8, każdy do $100\\,000$ bajtów. Wiersz może zawierać litery łacińskie i polskie, cyfry, spacje oraz interpunkcję.',
+    'Liczba $q$, a pod nią $q$ wierszy tekstu w UTF-8, każdy do $100\\,000$ bajtów. Wiersz może zawierać litery alfabetu angielskiego i polskiego, cyfry, spacje oraz interpunkcję.',
   output:
     'Dla każdego wiersza `TAK`, jeżeli jego litery i cyfry tworzą palindrom, albo `NIE`. Wielkość liter nie ma znaczenia.',
   cases: [

@@ -6,7 +6,7 @@ program Main;
 {$mode objfpc}{$H+}
 
 uses
-  Generics.Collections, Generics.Defaults;
+  Generics.Collections;
 
 type
   TState = class
@@ -18,7 +18,7 @@ type
   end;
 
   TStateList = specialize TObjectList<TState>;
-  TStateComparer = specialize TComparer<TState>;
+  TStateArray = array of TState;
 
   TSuffixAutomaton = class
   private
@@ -80,13 +80,31 @@ begin
     Result.Link := SplitState(P, Letter);
 end;
 
-function CompareLengths(constref A, B: TState): Integer;
+// Sortujemy przez zliczanie, bo biblioteczne Sort działa w czasie
+// kwadratowym, gdy tekst składa się z dwóch długich serii liter.
+function SortByLength(States: TStateList; MaxLength: Integer): TStateArray;
+var
+  Counts: array of Integer = nil;
+  State: TState;
+  I: Integer;
 begin
-  Result := A.Length - B.Length;
+  SetLength(Counts, MaxLength + 1);
+  for State in States do
+    Inc(Counts[State.Length]);
+  for I := 1 to MaxLength do
+    Inc(Counts[I], Counts[I - 1]);
+  Result := nil;
+  SetLength(Result, States.Count);
+  for State in States do
+  begin
+    Dec(Counts[State.Length]);
+    Result[Counts[State.Length]] := State;
+  end;
 end;
 
 constructor TSuffixAutomaton.Create(const T: string);
 var
+  SortedStates: TStateArray;
   Last, State: TState;
   Letter: Char;
   I: Integer;
@@ -97,10 +115,10 @@ begin
   for Letter in T do
     Last := AppendLetter(Last, Letter);
   // Łącze prowadzi do krótszego stanu, więc sumujemy od najdłuższych.
-  FStates.Sort(TStateComparer.Construct(@CompareLengths));
-  for I := FStates.Count - 1 downto 1 do
+  SortedStates := SortByLength(FStates, Last.Length);
+  for I := High(SortedStates) downto 1 do
   begin
-    State := FStates[I];
+    State := SortedStates[I];
     Inc(State.Link.OccurrenceCount, State.OccurrenceCount);
   end;
 end;
