@@ -75,7 +75,7 @@ export const assignments = stackHorizontally(
 export const reducedCosts = addLegend(
   drawSteps(
     lastRowStates.map((state, index) => ({
-      label: `Po zmianie o d = ${state.delta}`,
+      label: `po zmianie o d = ${state.delta}`,
       drawing: drawGrid(state.reducedCosts, {
         cellWidth: 66,
         cellHeight: 30,

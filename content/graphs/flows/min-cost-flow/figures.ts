@@ -53,7 +53,7 @@ export const augmentations = addLegend(
   drawSteps(
     [
       ...steps.map(step => ({
-        label: `${step.amount} po ${step.unitCost} zł`,
+        label: `wysyłamy ${step.amount} po ${step.unitCost} zł`,
         drawing: drawResidualNetwork(step),
       })),
       {

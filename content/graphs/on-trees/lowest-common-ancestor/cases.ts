@@ -55,7 +55,7 @@ function createRandomPairs(n: number, q: number): Pair[] {
 
 export default defineCases({
   input:
-    'Liczba wierzchołków $n \\ge 1$ i liczba zapytań $q$, obie do $200\\,000$. Potem rodzice wierzchołków od $1$ do $n - 1$ oraz $q$ par $u$, $v$. Korzeniem jest wierzchołek 0, a rodzic może mieć numer większy niż dziecko.',
+    'Liczba wierzchołków $n \\ge 1$ i liczba zapytań $q$, obie do $500\\,000$. Potem rodzice wierzchołków od $1$ do $n - 1$ oraz $q$ par $u$, $v$. Korzeniem jest wierzchołek 0, a rodzic może mieć numer większy niż dziecko.',
   output: 'Dla każdej pary wiersz z numerem jej najniższego wspólnego przodka.',
   cases: [
     {
@@ -82,6 +82,16 @@ export default defineCases({
       'large',
       createRandomTree(8000, 60),
       createRandomPairs(8000, 5000),
+    ),
+    // PHP rounds an array's capacity up to a power of two, so past 2^18
+    // vertices a jump table of plain arrays exceeds its 128 MB memory limit.
+    createCase(
+      '263,000-vertex path',
+      random.array(263_000, v => Math.max(0, v - 1)),
+      [
+        [262_999, 1],
+        [131_072, 262_143],
+      ],
     ),
   ],
 });

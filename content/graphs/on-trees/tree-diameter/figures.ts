@@ -76,14 +76,14 @@ export const twoSearches = addLegend(
   drawSteps(
     [
       {
-        label: `Start w 0, najdalej a = ${a}`,
+        label: `start w 0, najdalej a = ${a}`,
         drawing: addNotes(
           drawGraph(tree, {...layout, tones: {0: 'primary', [a]: 'success'}}),
           distanceMatrix[0],
         ),
       },
       {
-        label: `Start w ${a}, najdalej b = ${b}`,
+        label: `start w ${a}, najdalej b = ${b}`,
         drawing: addNotes(
           drawGraph(tree, {
             ...layout,

@@ -49,16 +49,17 @@ static class Program
 
     static int[][] ReadPreferences(Queue<string> tokens, int n)
     {
-        var preferences = new int [n][];
+        var preferences = new List<int[]>();
         for (int i = 0; i < n; i++)
         {
-            preferences[i] = new int[n];
+            var ranking = new int[n];
             for (int j = 0; j < n; j++)
             {
-                preferences[i][j] = int.Parse(tokens.Dequeue());
+                ranking[j] = int.Parse(tokens.Dequeue());
             }
+            preferences.Add(ranking);
         }
-        return preferences;
+        return preferences.ToArray();
     }
 
     static void Main()

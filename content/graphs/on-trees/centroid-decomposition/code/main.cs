@@ -30,9 +30,11 @@ sealed class CentroidDecomposition
         this.tree = tree;
         parents = new int[tree.Length];
         removed = new bool[tree.Length];
-        ancestors = tree.Select(
-                            _ => new List<Ancestor>())
-                        .ToArray();
+        ancestors = new List<Ancestor>[tree.Length];
+        for (int v = 0; v < tree.Length; v++)
+        {
+            ancestors[v] = new List<Ancestor>();
+        }
         nearest = Enumerable.Repeat(Infinity, tree.Length).ToArray();
         DecomposeComponent(0, None);
     }

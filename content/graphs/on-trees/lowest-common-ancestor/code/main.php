@@ -8,7 +8,13 @@ final class LowestCommonAncestor
 {
     /** @var list<int> */
     private array $depths;
-    /** @var list<list<int>> w wierszu k przodkowie 2^k poziomów wyżej */
+    /**
+     * Wiersz k podaje przodków leżących 2^k poziomów wyżej. Jest spakowany
+     * w napis, po 4 bajty na liczbę. Tablica zużywa ich po 16, więc przy
+     * 500 000 wierzchołków wiersze przekroczyłyby domyślny limit 128 MB.
+     *
+     * @var list<string>
+     */
     private array $ancestors;
 
     /** @param list<int> $parents korzeń 0 musi być własnym rodzicem */
@@ -16,14 +22,15 @@ final class LowestCommonAncestor
     {
         $this->depths = computeDepths($parents);
         $height = max($this->depths);
-        $this->ancestors = [$parents];
+        $row = $parents;
+        $this->ancestors = [pack('V*', ...$row)];
         for ($length = 2; $length <= $height; $length *= 2) {
-            $previous = end($this->ancestors);
+            $previous = $row;
             $row = [];
             foreach ($previous as $ancestor) {
                 $row[] = $previous[$ancestor];
             }
-            $this->ancestors[] = $row;
+            $this->ancestors[] = pack('V*', ...$row);
         }
     }
 
@@ -34,20 +41,27 @@ final class LowestCommonAncestor
         }
         for ($k = count($this->ancestors) - 1; $k >= 0; $k--) {
             if ($this->depths[$u] - $this->depths[$v] >= 1 << $k) {
-                $u = $this->ancestors[$k][$u];
+                $u = $this->getAncestor($k, $u);
             }
         }
         if ($u === $v) {
             return $u;
         }
         // Pomijamy skoki kończące się spotkaniem, bo mogłyby minąć cel.
-        foreach (array_reverse($this->ancestors) as $row) {
-            if ($row[$u] !== $row[$v]) {
-                $u = $row[$u];
-                $v = $row[$v];
+        for ($k = count($this->ancestors) - 1; $k >= 0; $k--) {
+            $nextU = $this->getAncestor($k, $u);
+            $nextV = $this->getAncestor($k, $v);
+            if ($nextU !== $nextV) {
+                $u = $nextU;
+                $v = $nextV;
             }
         }
-        return $this->ancestors[0][$u];
+        return $this->getAncestor(0, $u);
+    }
+
+    private function getAncestor(int $k, int $v): int
+    {
+        return unpack('V', $this->ancestors[$k], 4 * $v)[1];
     }
 }
 
@@ -85,11 +99,13 @@ function main(): void
     }
 
     $tree = new LowestCommonAncestor($parents);
+    $output = '';
     for ($i = 0; $i < $q; $i++) {
         $u = (int) strtok($separators);
         $v = (int) strtok($separators);
-        echo $tree->findLca($u, $v) . PHP_EOL;
+        $output .= $tree->findLca($u, $v) . PHP_EOL;
     }
+    echo $output;
 }
 
 main();
