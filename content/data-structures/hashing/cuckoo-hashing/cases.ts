@@ -36,7 +36,7 @@ const alignedKeys = random.array(500, index => index * 2 ** 32);
 
 export default defineCases({
   input:
-    'Liczba $q$ i $q$ operacji na zbiorze liczb całkowitych: `+ x` to wstawienie, `- x` usunięcie, a `? x` pytanie o obecność.',
+    'Liczba $q$, a po niej $q$ operacji na zbiorze liczb całkowitych: `+ x` to wstawienie, `- x` usunięcie, a `? x` pytanie o obecność. Klucze spełniają $|x| < 2^{53}$.',
   output:
     'Na każde pytanie wiersz `TAK` lub `NIE`. Odpowiedzi nie zależą od wylosowanych funkcji haszujących.',
   cases: [

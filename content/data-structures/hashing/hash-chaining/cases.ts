@@ -31,7 +31,7 @@ const wideKeys = [-1, -5, -(2 ** 31), 2 ** 32, 9e15, -9e15 - 1];
 
 export default defineCases({
   input:
-    'Liczba poleceń $q$, a dalej same polecenia: `+ x` (wstaw), `- x` (usuń) lub `? x` (szukaj). Klucz $x$ jest całkowity i może być ujemny.',
+    'Liczba poleceń $q$, a dalej same polecenia: `+ x` (wstaw), `- x` (usuń) lub `? x` (szukaj). Klucz $x$ jest całkowity, może być ujemny i spełnia $|x| < 2^{53}$.',
   output:
     'Dla każdego `?` wiersz `TAK`, jeśli klucz jest w swoim łańcuchu, a w przeciwnym razie `NIE`.',
   cases: [

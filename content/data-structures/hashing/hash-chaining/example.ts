@@ -65,7 +65,7 @@ function describeState(state: State): string {
     case 'overloaded':
       return `Kluczy jest ${size}, a kubełków ${chains.length}. Tworzymy tablicę o rozmiarze ${getNextBucketCount(chains.length)}.`;
     case 'move':
-      return `Przenosimy klucz ${key} do kubełka ${hashEquation}.`;
+      return `Przenosimy klucz ${key} do kubełka ${bucket}, bo ${hashEquation}.`;
   }
 }
 

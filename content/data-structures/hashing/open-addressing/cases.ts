@@ -31,7 +31,7 @@ const wideKeys = [0, -1, -10, -11, -(2 ** 31), 2 ** 32, 9e15, -9e15];
 
 export default defineCases({
   input:
-    'Najpierw $q$, potem $q$ poleceń z kluczem całkowitym dowolnego znaku: `+ x` wstawia klucz, `- x` go usuwa, a `? x` wyszukuje.',
+    'Najpierw $q$, potem $q$ poleceń z kluczem całkowitym dowolnego znaku: `+ x` wstawia klucz, `- x` go usuwa, a `? x` wyszukuje. Klucze spełniają $|x| < 2^{53}$.',
   output:
     'Po jednym wierszu na wyszukiwanie: `TAK`, gdy któraś próba znalazła klucz, albo `NIE`.',
   cases: [

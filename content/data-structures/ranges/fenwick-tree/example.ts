@@ -47,7 +47,7 @@ function* sumPrefix(
       state,
       line: 3,
       counters: getCounters(cell),
-      message: `Prefiks długości ${length}: dodajemy t[${cell}] = ${formatDecimal(state.tree[cell])}, więc s = ${formatDecimal(sum)}. Indeks maleje do ${cell - getLowestBit(cell)}.`,
+      message: `Prefiks długości ${length}: czytamy t[${cell}] = ${formatDecimal(state.tree[cell])}, więc s = ${formatDecimal(sum)}. Indeks maleje do ${cell - getLowestBit(cell)}.`,
     };
   }
   return sum;
@@ -66,6 +66,7 @@ function* sumRange(state: State, left: number, right: number): Steps<State> {
   yield {
     state,
     line: 5,
+    counters: getCounters(0),
     message: `Od ${formatDecimal(rightSum)} odejmujemy ${formatDecimal(leftSum)}. Suma przedziału [${left}, ${right}) wynosi ${formatDecimal(rightSum - leftSum)}.`,
   };
 }

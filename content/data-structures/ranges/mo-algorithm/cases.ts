@@ -55,5 +55,11 @@ export default defineCases({
       random.integers(2000, -500, 500),
       createRandomRanges(2000, 2000),
     ),
+    // A quicksort with a middle pivot takes quadratic time on this order.
+    createCase(
+      'queries in two sorted runs',
+      random.integers(25_001, 0, 1),
+      random.array<Range>(50_000, i => [i % 25_000, (i % 25_000) + 2]),
+    ),
   ],
 });

@@ -10,7 +10,9 @@ function createCase(name: string, values: number[], ranges: Range[]): TestCase {
     name,
     input: formatLines([[values.length, ranges.length], values, ...ranges]),
     expected: formatLines(
-      ranges.map(([l, r]) => Math.min(...values.slice(l, r))),
+      ranges.map(([l, r]) =>
+        values.slice(l, r).reduce((a, b) => Math.min(a, b)),
+      ),
     ),
   };
 }
@@ -32,7 +34,7 @@ function createRandomRange(n: number): Range {
 
 export default defineCases({
   input:
-    'Długość tablicy $n$ i liczba zapytań $q$, obie do $200\\,000$. Potem $n$ liczb całkowitych od $-10^9$ do $10^9$ oraz $q$ par $l$, $r$, w których $0 \\le l < r \\le n$.',
+    'Długość tablicy $n$ i liczba zapytań $q$, obie do $500\\,000$. Potem $n$ liczb całkowitych od $-10^9$ do $10^9$ oraz $q$ par $l$, $r$, w których $0 \\le l < r \\le n$.',
   output: 'Dla każdej pary wiersz z minimum przedziału $[l, r)$.',
   cases: [
     {
@@ -62,6 +64,15 @@ export default defineCases({
       'large',
       random.integers(8000, -1e9, 1e9),
       random.array(5000, () => createRandomRange(8000)),
+    ),
+    // At this length, levels stored as PHP arrays exceed the 128 MB limit.
+    createCase(
+      '19 levels fit in memory',
+      random.array(270_000, i => -i),
+      [
+        [0, 270_000],
+        [1, 2 ** 18],
+      ],
     ),
   ],
 });

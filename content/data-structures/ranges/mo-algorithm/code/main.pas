@@ -6,7 +6,7 @@ program Main;
 {$mode objfpc}{$H+}
 
 uses
-  Generics.Collections, Generics.Defaults, Math;
+  Generics.Collections, Math;
 
 type
   TIntegers = array of Integer;
@@ -18,8 +18,6 @@ type
     Block, Stop, QueryIndex: Integer;
   end;
   TSortKeys = array of TSortKey;
-  TKeyComparer = specialize TComparer<TSortKey>;
-  TKeyArrayHelper = specialize TArrayHelper<TSortKey>;
   TIdMap = specialize TDictionary<Integer, Integer>;
   // Zawartość okna.
   TDistinctCounter = record
@@ -62,11 +60,40 @@ begin
   end;
 end;
 
-function CompareKeys(constref A, B: TSortKey): Integer;
+function CompareKeys(const A, B: TSortKey): Integer;
 begin
   Result := CompareValue(A.Block, B.Block);
   if Result = 0 then
     Result := CompareValue(A.Stop, B.Stop);
+end;
+
+// Sortuje przez scalanie, bo biblioteczne TArrayHelper.Sort potrzebuje czasu
+// kwadratowego, gdy klucze tworzą na przykład dwie rosnące serie.
+procedure SortKeys(var Keys: TSortKeys);
+var
+  Left, Right: TSortKeys;
+  I, J, K: Integer;
+begin
+  if Length(Keys) < 2 then
+    Exit;
+  Left := Copy(Keys, 0, Length(Keys) div 2);
+  Right := Copy(Keys, Length(Left), Length(Keys) - Length(Left));
+  SortKeys(Left);
+  SortKeys(Right);
+  I := 0;
+  J := 0;
+  for K := 0 to High(Keys) do
+    if (J = Length(Right)) or
+      ((I < Length(Left)) and (CompareKeys(Left[I], Right[J]) <= 0)) then
+    begin
+      Keys[K] := Left[I];
+      Inc(I);
+    end
+    else
+    begin
+      Keys[K] := Right[J];
+      Inc(J);
+    end;
 end;
 
 // Zwraca klucze zapytań w kolejności ich obsługi.
@@ -85,7 +112,7 @@ begin
     Result[I].Stop := Queries[I].Stop;
     Result[I].QueryIndex := I;
   end;
-  TKeyArrayHelper.Sort(Result, TKeyComparer.Construct(@CompareKeys));
+  SortKeys(Result);
 end;
 
 function RunMoAlgorithm(const Values: TIntegers;

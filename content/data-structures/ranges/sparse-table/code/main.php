@@ -6,26 +6,33 @@ declare(strict_types=1);
 
 final class SparseTable
 {
-    /** @var list<list<int>> na poziomie k minima odcinków długości 2^k */
+    /**
+     * Poziom k zawiera minima odcinków długości 2^k, spakowane w napis po
+     * 4 bajty. W tablicy liczba zajmuje 16 bajtów, więc dla 500 000 elementów
+     * poziomy nie zmieściłyby się w domyślnym limicie 128 MB.
+     *
+     * @var list<string>
+     */
     private array $levels;
     /** @var list<int> logarytmy dwójkowe długości, zaokrąglone w dół */
     private array $logarithms = [0, 0];
 
-    /** @param list<int> $values */
+    /** @param list<int> $values liczby 32-bitowe ze znakiem */
     public function __construct(array $values)
     {
         $n = count($values);
         for ($length = 2; $length <= $n; $length++) {
             $this->logarithms[] = $this->logarithms[intdiv($length, 2)] + 1;
         }
-        $this->levels = [$values];
+        $level = $values;
+        $this->levels = [pack('l*', ...$level)];
         for ($half = 1; 2 * $half <= $n; $half *= 2) {
-            $previous = end($this->levels);
+            $previous = $level;
             $level = [];
             for ($i = 0; $i + 2 * $half <= $n; $i++) {
                 $level[] = min($previous[$i], $previous[$i + $half]);
             }
-            $this->levels[] = $level;
+            $this->levels[] = pack('l*', ...$level);
         }
     }
 
@@ -33,9 +40,16 @@ final class SparseTable
     public function getMinimum(int $start, int $stop): int
     {
         $k = $this->logarithms[$stop - $start];
-        $level = $this->levels[$k];
         // Odcinki mogą na siebie zachodzić: to nie zmienia minimum.
-        return min($level[$start], $level[$stop - (1 << $k)]);
+        return min(
+            $this->getCell($k, $start),
+            $this->getCell($k, $stop - (1 << $k)),
+        );
+    }
+
+    private function getCell(int $k, int $index): int
+    {
+        return unpack('l', $this->levels[$k], 4 * $index)[1];
     }
 }
 
