@@ -3,6 +3,15 @@ import {queryCompiledLibrary} from '@tools/library/compiledLibrary';
 import {expect, test} from './support/appTest';
 import {dragBy} from './support/touch';
 
+const MIN_COUNTS = {
+  articleCount: 300,
+  assetCount: 400,
+  formulaCount: 300,
+  exampleCount: 60,
+  implementationCount: 1100,
+  totalLines: 120_001,
+};
+
 test('1. Offline launch', async ({app}) => {
   await app.launch();
   await expect(app.getButton(/^Sortowanie \d+ artyku/)).toBeVisible();
@@ -15,7 +24,9 @@ test('1. Offline launch', async ({app}) => {
     (SELECT count(*) FROM example) AS exampleCount,
     (SELECT count(*) FROM implementation) AS implementationCount,
     (SELECT sum(line_count) FROM implementation) AS totalLines`);
-  for (const [name, rowCount] of Object.entries(rowCounts)) {
+  for (const [name, minCount] of Object.entries(MIN_COUNTS)) {
+    const rowCount = rowCounts[name];
+    expect(rowCount, name).toBeGreaterThanOrEqual(minCount);
     await expect(app.getByTestId(name)).toHaveText(
       rowCount.toLocaleString('pl-PL'),
     );

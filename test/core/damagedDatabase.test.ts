@@ -44,7 +44,7 @@ test('carries over the rows before and after a damaged page', async () => {
   const {directory} = await installWithUserData();
   const {database, userStore} = await launchStores(directory, OLD_BUNDLE);
   for (let index = 1; index < 40; index++) {
-    await userStore.saveNote(`article-${index}`, 'x'.repeat(900));
+    await userStore.saveNote(`article-${index}`, 'x'.repeat(3900));
   }
   await database.close();
   const lostCount = damageLeafPage(directory, 'user_note', 3);

@@ -21,6 +21,7 @@ test.each([
   'binarny binarne binarnego binarnej binarnych',
   'sortowanie sortowania sortować sortuje',
   'sprawdzanie sprawdzić',
+  'wstawianie wstawienie wstawić',
   'Dijkstra Dijkstry',
   "Hoare Hoare'a Hoare’a",
 ])('gives one stem to %s', forms => {
@@ -32,6 +33,7 @@ test.each([
   'graf gra',
   'prim priorytet',
   'most moc',
+  'połowienia pól',
   'sha256 sha2',
 ])('keeps apart %s', words => {
   expect(countStems(words)).toBe(2);

@@ -94,7 +94,6 @@ const CONTENT_STAGES: Stage[] = [
         ...BASE_PATHS,
         ...AUTHOR_API_PATHS,
         'content/categories.yaml',
-        'content/planned.tsv',
         'tools/compiler',
       ],
       readInputs: article => [

@@ -3,7 +3,7 @@
 
 const INFLECTION =
   /^(.{3,}?)(?:ami|ach|ego|emu|ych|ich|owi|ow|om|em|ej|ym|im|[aeiouy])$/;
-const DERIVATION = /^(.{4,}?)(?:[iy]wa[cn]|a[cn]|en|[iy]c|uj)$/;
+const DERIVATION = /^(.{4,}?)(?:[iy]wa[cn]|i?a[cn]|i?en|[iy]c|uj)$/;
 const OWANIE = /^(.{3,})owa[cn]$/;
 
 /** Undoes the consonant changes of the locative: kolejce, drodze. */
@@ -27,10 +27,14 @@ function applyRules(word: string, rules: [RegExp, string][]): string {
 }
 
 // Repeats, because a base form may itself look inflected: problemu, problem.
+function stripInflection(word: string): string {
+  const match = INFLECTION.exec(word);
+  return match ? stripInflection(match[1]) : word;
+}
+
 function stripSuffixes(word: string): string {
-  const match =
-    INFLECTION.exec(word) ?? OWANIE.exec(word) ?? DERIVATION.exec(word);
-  return match ? stripSuffixes(match[1]) : word;
+  const base = stripInflection(word);
+  return (OWANIE.exec(base) ?? DERIVATION.exec(base))?.[1] ?? base;
 }
 
 export function stemWord(foldedWord: string): string {

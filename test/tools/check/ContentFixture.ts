@@ -7,14 +7,6 @@ import {CONTENT_SOURCE_DIRECTORY, PROJECT_ROOT} from '@tools/library/paths';
 
 const CATEGORY_ID = 'sorting/simple';
 
-const PLANNED_ARTICLES = `id\tcategory\ttitle\tprograms\texample
-first\t${CATEGORY_ID}\tPierwszy\tno\tno
-second\t${CATEGORY_ID}\tDrugi\tno\tno
-with-programs\t${CATEGORY_ID}\tTrzeci\tyes\tno
-with-example\t${CATEGORY_ID}\tCzwarty\tno\tyes
-other-category\tsorting/fast\tPiąty\tno\tno
-`;
-
 export const ARTICLE = `---
 title: Sortowanie bąbelkowe
 summary: Zamienia sąsiednie elementy.
@@ -57,10 +49,6 @@ export class ContentFixture {
   readonly cacheDirectory = `${this.directory}-cache`;
 
   constructor() {
-    fs.writeFileSync(
-      path.join(this.directory, 'planned.tsv'),
-      PLANNED_ARTICLES,
-    );
     fs.copyFileSync(
       path.join(CONTENT_SOURCE_DIRECTORY, 'categories.yaml'),
       path.join(this.directory, 'categories.yaml'),

@@ -77,7 +77,6 @@ export class FixtureLibrary {
 
   constructor() {
     this.writeFile('categories.yaml', CATEGORIES);
-    this.writeFile('planned.tsv', 'id\tcategory\nheapsort\tsorting/fast\n');
   }
 
   writeFile(relativePath: string, contents: string | Buffer): void {

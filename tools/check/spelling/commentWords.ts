@@ -5,7 +5,7 @@ import {listWords, omitIdentifiers, type Word} from './words';
 
 /** Quoted code, a documentation tag with its arguments, or a directive. */
 const CODE_IN_COMMENT =
-  /`[^`]*`|<\/?\w+[^<>]*>|(?:@\w+|#!|frozen_string_literal:|noqa).*/g;
+  /`[^`]*`|<\/?\w+[^<>]*>|(?:@\w+|#!|frozen_string_literal:|noqa|fmt:|prettier-ignore|clang-format).*/g;
 const PYTHON_DOCSTRING = /^ *""".*?"""/gms;
 
 function convertDocstringsToComments(source: string): string {

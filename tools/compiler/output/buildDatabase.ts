@@ -23,6 +23,8 @@ function insertRows(database: Database, table: string, rows: Row[]): void {
 export function buildDatabase(tables: Tables, meta: ContentMeta): Buffer {
   const database = new Sqlite(':memory:');
   try {
+    // A program is about 3 kB, which leaves much of a default 4 kB page unused.
+    database.pragma('page_size = 16384');
     database.exec(CONTENT_SCHEMA);
     for (const [table, rows] of Object.entries(tables)) {
       insertRows(database, table, rows);

@@ -1,5 +1,3 @@
-import fs from 'node:fs';
-import path from 'node:path';
 import {
   type ArticleDirectory,
   findArticleDirectories,
@@ -11,17 +9,8 @@ export interface Library {
   categories: CategoryDefinition[];
   /** The articles of this compilation. */
   articles: ArticleDirectory[];
-  /** Every id that a link may name: written or planned, selected or not. */
+  /** Every id that a link may name: selected or not. */
   knownIds: Set<string>;
-}
-
-function readPlannedIds(contentDirectory: string): string[] {
-  const file = path.join(contentDirectory, 'planned.tsv');
-  if (!fs.existsSync(file)) {
-    return [];
-  }
-  const [, ...rows] = fs.readFileSync(file, 'utf8').trim().split('\n');
-  return rows.map(row => row.split('\t')[0]);
 }
 
 function findWrittenArticles(
@@ -44,6 +33,6 @@ export function readLibrary(
   return {
     categories: readCategories(contentDirectory),
     articles: findWrittenArticles(contentDirectory, selectors),
-    knownIds: new Set([...writtenIds, ...readPlannedIds(contentDirectory)]),
+    knownIds: new Set(writtenIds),
   };
 }
