@@ -18,7 +18,7 @@ function createCase(name: string, text: string): TestCase {
 }
 
 export default defineCases({
-  input: 'Jeden wiersz tekstu. O kolejności znaków decydują ich kody ASCII.',
+  input: 'Jeden wiersz znaków ASCII. O kolejności znaków decydują ich kody.',
   output:
     'Trzy wiersze: ostatnia kolumna $L$, numer $k$ (dla pustego tekstu $0$) oraz wynik transformaty odwrotnej.',
   cases: [
@@ -29,6 +29,7 @@ export default defineCases({
     createCase('periodic text', 'babbabbab'),
     createCase('ASCII order', ` ${random.string(200, ' 019Zaz~$')}0`),
     createCase('long common prefixes', `${'a'.repeat(512)}b${'a'.repeat(512)}`),
+    createCase('two copies of a long run', `${'a'.repeat(7999)}b`.repeat(2)),
     createCase('long random text', random.string(4000, 'acgt')),
   ],
 });

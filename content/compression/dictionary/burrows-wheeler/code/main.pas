@@ -6,102 +6,115 @@ program Main;
 {$mode objfpc}{$H+}
 
 uses
-  Math, Generics.Collections, Generics.Defaults;
+  Math;
+
+const
+  AlphabetSize = 256;
 
 type
-  TRotation = record
-    Key: Int64;
-    Start: Integer;
-  end;
-  TRotations = array of TRotation;
-  TRotationComparer = specialize TComparer<TRotation>;
-  TRotationSorter = specialize TArrayHelper<TRotation>;
-
-function CompareRotations(constref A, B: TRotation): Integer;
-begin
-  Result := CompareValue(A.Key, B.Key);
-  if Result = 0 then
-    Result := A.Start - B.Start;
-end;
+  TIntegers = array of Integer;
 
 // Pozycje i wiersze liczymy od zera, a znaki napisu od jedynki.
-function SortRotations(const Text: string): TRotations;
+function GetCharCodes(const Text: string): TIntegers;
 var
-  Rank: array of Int64 = nil;
-  N, H, I, NewRank: Integer;
+  I: Integer;
 begin
-  N := Length(Text);
+  Result := nil;
+  SetLength(Result, Length(Text));
+  for I := 0 to High(Result) do
+    Result[I] := Ord(Text[I + 1]);
+end;
+
+function CreateIndexes(N: Integer): TIntegers;
+var
+  I: Integer;
+begin
   Result := nil;
   SetLength(Result, N);
-  SetLength(Rank, N);
   for I := 0 to N - 1 do
-    Rank[I] := Ord(Text[I + 1]);
+    Result[I] := I;
+end;
+
+// Stabilne sortowanie przez zliczanie. Biblioteczne TArrayHelper.Sort
+// nie jest stabilne, a na tekstach okresowych bywa kwadratowe.
+function SortByKey(const Indexes, Keys: TIntegers): TIntegers;
+var
+  Starts: TIntegers = nil;
+  Key, I: Integer;
+begin
+  // Kluczem jest kod znaku albo ranga, mniejsza od liczby kluczy.
+  SetLength(Starts, Max(AlphabetSize, Length(Keys)) + 1);
+  for Key in Keys do
+    Inc(Starts[Key + 1]);
+  for Key := 1 to High(Starts) do
+    Inc(Starts[Key], Starts[Key - 1]);
+  Result := nil;
+  SetLength(Result, Length(Indexes));
+  for I in Indexes do
+  begin
+    Result[Starts[Keys[I]]] := I;
+    Inc(Starts[Keys[I]]);
+  end;
+end;
+
+// Zwraca początki posortowanych przesunięć; przy remisie rosnąco.
+function SortRotations(const Text: string): TIntegers;
+var
+  Order, Rank, Left, Right: TIntegers;
+  N, H, J, NewRank: Integer;
+begin
+  N := Length(Text);
+  Order := CreateIndexes(N);
+  Rank := GetCharCodes(Text);
   H := 1;
   while H < N do
   begin
-    // Klucz fragmentu długości 2H to rangi obu połówek, po 32 bity.
-    for I := 0 to N - 1 do
-    begin
-      Result[I].Key := (Rank[I] shl 32) or Rank[(I + H) mod N];
-      Result[I].Start := I;
-    end;
-    TRotationSorter.Sort(Result,
-      TRotationComparer.Construct(@CompareRotations));
+    // Fragment długości 2H opisują rangi jego lewej i prawej połówki.
+    Left := Copy(Rank);
+    Right := Concat(Copy(Rank, H, N - H), Copy(Rank, 0, H));
+    Order := SortByKey(SortByKey(Order, Right), Left);
     NewRank := 0;
-    for I := 0 to N - 1 do
+    for J := 0 to N - 1 do
     begin
-      if (I > 0) and (Result[I].Key <> Result[I - 1].Key) then
+      if (J > 0) and ((Left[Order[J]] <> Left[Order[J - 1]]) or
+        (Right[Order[J]] <> Right[Order[J - 1]])) then
         Inc(NewRank);
-      Rank[Result[I].Start] := NewRank;
+      Rank[Order[J]] := NewRank;
     end;
     H := 2 * H;
   end;
+  Result := Order;
 end;
 
 // Zwraca ostatnią kolumnę.
 function EncodeBwt(const Text: string; out PrimaryIndex: Integer): string;
 var
-  Rows: TRotations;
+  Order: TIntegers;
   N, J: Integer;
 begin
   N := Length(Text);
-  Rows := SortRotations(Text);
+  Order := SortRotations(Text);
   Result := StringOfChar(' ', N);
   PrimaryIndex := 0;
   for J := 0 to N - 1 do
   begin
-    Result[J + 1] := Text[(Rows[J].Start + N - 1) mod N + 1];
-    if Rows[J].Start = 0 then
+    Result[J + 1] := Text[(Order[J] + N - 1) mod N + 1];
+    if Order[J] = 0 then
       PrimaryIndex := J;
   end;
 end;
 
 function DecodeBwt(const LastColumn: string; PrimaryIndex: Integer): string;
-type
-  TCounts = array[Char] of Integer;
 var
-  Ends: TCounts;
-  NextRows: array of Integer = nil;
-  Symbol: Char;
-  Row, I: Integer;
+  NextRows: TIntegers;
+  N, Row, I: Integer;
 begin
-  Ends := Default(TCounts);
-  for Symbol in LastColumn do
-    Inc(Ends[Symbol]);
-  for Symbol := #1 to High(Char) do
-    Inc(Ends[Symbol], Ends[Pred(Symbol)]);
-  // Idziemy od końca, żeby równe znaki zachowały kolejność wierszy.
-  SetLength(NextRows, Length(LastColumn));
-  for Row := High(NextRows) downto 0 do
-  begin
-    Symbol := LastColumn[Row + 1];
-    Dec(Ends[Symbol]);
-    NextRows[Ends[Symbol]] := Row;
-  end;
-
-  Result := StringOfChar(' ', Length(LastColumn));
+  N := Length(LastColumn);
+  // Sortowanie stabilne: równe znaki zachowują kolejność wierszy.
+  NextRows := SortByKey(CreateIndexes(N), GetCharCodes(LastColumn));
+  Result := StringOfChar(' ', N);
   Row := PrimaryIndex;
-  for I := 1 to Length(Result) do
+  for I := 1 to N do
   begin
     Row := NextRows[Row];
     Result[I] := LastColumn[Row + 1];

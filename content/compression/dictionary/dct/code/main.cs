@@ -141,8 +141,7 @@ static class Program
         int width = int.Parse(tokens[2]);
         int height = int.Parse(tokens[3]);
         int[][] image = tokens.Skip(5).Select(int.Parse).Chunk(width).ToArray();
-        int[][] decoded = Array.ConvertAll(image,
-                                           _ => new int[width]);
+        int[][] decoded = Array.ConvertAll(image, row => new int[row.Length]);
         for (int top = 0; top < height; top += Size)
         {
             for (int left = 0; left < width; left += Size)
