@@ -63,6 +63,7 @@ export default defineCases({
       'S2*0',
       'S2ż',
     ]),
+    createCase('spaces in encoded lines', 'Kot', ['S290 ZWs=', '  S290  ']),
     createCase(
       'long line and random bytes',
       random.string(30_000, 'abcXYZ019 ?>~ąęż'),

@@ -81,7 +81,7 @@ function createRandomTransmission(length: number): Query[] {
 
 export default defineCases({
   input:
-    'Liczba poleceń $q$, a potem $q$ wierszy: litera `K` i od 1 do 1000 bitów do zakodowania albo litera `D` i odebrane słowo (do 1010 bitów).',
+    'Liczba poleceń $q$, a potem $q$ wierszy: litera `K` i od 1 do 1000 bitów do zakodowania albo litera `D` i odebrane słowo (od 3 do 1010 bitów).',
   output:
     'Dla `K` słowo kodowe. Dla `D` dane po naprawie oraz syndrom, czyli pozycja odwróconego bitu lub 0. Jeśli syndrom wskazuje poza słowo, odpowiedzią jest `BRAK`.',
   cases: [

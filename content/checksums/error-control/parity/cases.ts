@@ -45,7 +45,7 @@ function createCase(
 
 export default defineCases({
   input:
-    'Liczba słów $r$ i $r$ słów danych po $n$ bitów ($r$ i $n$ od 1 do 200). Potem odebrany blok: $r + 1$ wierszy po $n + 1$ bitów.',
+    'W pierwszym wierszu liczba słów $r$, a w kolejnych po jednym słowie danych z $n$ bitów, gdzie $r$ i $n$ wynoszą od 1 do 200. Potem odebrany blok: $r + 1$ wierszy po $n + 1$ bitów.',
   output:
     'Blok do wysłania: słowa z bitami parzystości i wiersz parzystości kolumn. Pod nim indeksy nieparzystych wierszy odebranego bloku, a niżej nieparzystych kolumn. Pustą listę zastępuje `BRAK`.',
   cases: [

@@ -68,7 +68,7 @@ function queryEveryLeadByte(suffix: string): Query[] {
 
 export default defineCases({
   input:
-    'Liczba poleceń $q$ i $q$ wierszy. Po literze `K` stoi punkt kodowy do zakodowania: `U+` i najwyżej sześć cyfr szesnastkowych. Po literze `D` stoi od 1 do $10\\,000$ bajtów do zdekodowania, zapisanych szesnastkowo bez odstępów.',
+    'Liczba poleceń $q$, a potem $q$ wierszy. Po literze `K` stoi punkt kodowy do zakodowania: `U+` i najwyżej sześć cyfr szesnastkowych. Po literze `D` stoi od 1 do $10\\,000$ bajtów do zdekodowania, zapisanych szesnastkowo bez odstępów.',
   output:
     'Dla `K` bajty znaku, a dla `D` odczytane punkty kodowe. Niedozwolony numer lub niepoprawny ciąg bajtów daje `BRAK`.',
   cases: [

@@ -103,7 +103,7 @@ function createLargeCase(): TestCase {
 
 export default defineCases({
   input:
-    'Liczba pierwsza $p$ od 5 do $2 \\cdot 10^9$, współczynniki $a$ i $b$ krzywej eliptycznej ($|a|, |b| < p$) oraz liczba zapytań. Zapytanie to mnożnik $k$ od 0 do $10^{18}$ i współrzędne punktu $G$, obie od 0 do $p - 1$.',
+    'Liczba pierwsza $p$ od 5 do $2 \\cdot 10^9$, współczynniki $a$ i $b$ krzywej eliptycznej, o wartościach bezwzględnych mniejszych od $p$, oraz liczba zapytań. Zapytanie to mnożnik $k$ od 0 do $10^{18}$ i współrzędne punktu $G$, obie od 0 do $p - 1$.',
   output:
     'Dla każdego zapytania wiersz ze współrzędnymi punktu $kG$. Słowo `INF` oznacza punkt w nieskończoności, a `BRAK` to, że $G$ nie leży na krzywej.',
   cases: [

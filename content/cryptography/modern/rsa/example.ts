@@ -107,7 +107,7 @@ function* explainPower(
       state,
       line,
       message: `Mamy ${base}^{${step.weight}} ≡ ${step.square}. W wykładniku ${exponent} bit o wadze ${step.weight} to ${outcome}.`,
-      counters: {Iloczyn: step.product},
+      counters: {'Iloczyn potęg': step.product},
     };
   }
   return trace.result;
@@ -192,7 +192,7 @@ export default defineExample({
       state,
       line: 1,
       message: `Odbiorca mnoży swoje liczby pierwsze: n = ${p} · ${q} = ${n}.`,
-      counters: {Iloczyn: 1},
+      counters: {'Iloczyn potęg': '–'},
     };
     state.totient = totient;
     yield {

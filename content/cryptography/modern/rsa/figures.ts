@@ -72,7 +72,12 @@ function drawPermutation(): Drawing {
     },
     [
       {points, tone: 'neutral', radius: 1.5},
-      {points: neighbors, tone: 'primary', radius: 5},
+      {
+        points: neighbors,
+        labels: neighbors.map(({x}) => String(x)),
+        tone: 'primary',
+        radius: 5,
+      },
     ],
   );
 }

@@ -47,7 +47,7 @@ function createCase(
 
 export default defineCases({
   input:
-    'Liczba pierwsza $p < 2^{31}$, liczba osób $n < p$ i próg $k$, a po nich $k$ reszt: sekret oraz $a_1, \\ldots, a_{k-1}$. Dalej liczba zebranych udziałów i same udziały jako pary $x$, $y$ o różnych numerach $x$.',
+    'Liczba pierwsza $p < 2^{31}$, liczba osób $n < p$ i próg $k$, a po nich $k$ reszt: sekret oraz $a_1, \\ldots, a_{k-1}$. Dalej liczba zebranych udziałów i same udziały jako pary $x$, $y$ o różnych numerach $x$ od 1 do $n$ i wartościach $y$ od 0 do $p - 1$.',
   output:
     'W pierwszym wierszu wartości udziałów osób od 1 do $n$, w drugim liczba odtworzona z zebranych udziałów.',
   cases: [

@@ -60,17 +60,26 @@ std::optional<Bytes> decode_base64(std::string_view text) {
     return data;
 }
 
-int main() {
+std::string read_line() {
     std::string line;
     std::getline(std::cin, line);
     if (!line.empty() && line.back() == '\r') {
         line.pop_back();
     }
+    return line;
+}
+
+int main() {
+    const std::string line = read_line();
     std::cout << encode_base64(Bytes(line.begin(), line.end())) << '\n';
 
     std::cout << std::hex << std::setfill('0');
-    while (std::cin >> line) {
-        if (const auto data = decode_base64(line)) {
+    while (std::cin) {
+        const std::string text = read_line();
+        if (text.empty()) {
+            continue;
+        }
+        if (const auto data = decode_base64(text)) {
             for (const int byte : *data) {
                 std::cout << std::setw(2) << byte;
             }

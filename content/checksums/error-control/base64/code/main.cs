@@ -69,8 +69,8 @@ static class Program
         string line = Console.ReadLine() ?? "";
         Console.WriteLine(EncodeBase64(Encoding.UTF8.GetBytes(line)));
 
-        string[] tokens = Console.In.ReadToEnd().Split();
-        foreach (string text in tokens.Where(token => token != ""))
+        string[] encodedLines = Console.In.ReadToEnd().Split('\r', '\n');
+        foreach (string text in encodedLines.Where(encoded => encoded != ""))
         {
             var data = DecodeBase64(text);
             string hex = data == null ? "BRAK" : Convert.ToHexStringLower(data);

@@ -55,7 +55,8 @@ function main(): void
     echo encodeBase64(rtrim((string) fgets(STDIN), "\r\n")), PHP_EOL;
 
     $rest = stream_get_contents(STDIN);
-    foreach (preg_split('/\s+/', $rest, flags: PREG_SPLIT_NO_EMPTY) as $text) {
+    $encodedLines = preg_split('/\r?\n/', $rest, flags: PREG_SPLIT_NO_EMPTY);
+    foreach ($encodedLines as $text) {
         $data = decodeBase64($text);
         echo $data === null ? 'BRAK' : bin2hex($data), PHP_EOL;
     }

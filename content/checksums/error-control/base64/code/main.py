@@ -42,9 +42,10 @@ def decode_base64(text: str) -> bytes | None:
 def main() -> None:
     line = sys.stdin.buffer.readline().rstrip(b"\r\n")
     print(encode_base64(line))
-    for text in sys.stdin.buffer.read().decode().split():
-        data = decode_base64(text)
-        print("BRAK" if data is None else data.hex())
+    for text in sys.stdin.buffer.read().decode().splitlines():
+        if text:
+            data = decode_base64(text)
+            print("BRAK" if data is None else data.hex())
 
 
 if __name__ == "__main__":

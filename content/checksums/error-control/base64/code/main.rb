@@ -39,7 +39,7 @@ end
 
 def main
   puts encode_base64($stdin.binmode.gets.to_s.chomp)
-  $stdin.read.split.each do |text|
+  $stdin.readlines(chomp: true).reject(&:empty?).each do |text|
     data = decode_base64(text)
     puts data ? data.unpack1('H*') : 'BRAK'
   end

@@ -6,6 +6,7 @@ Option Strict On
 Imports System
 Imports System.Collections.Generic
 Imports System.Text
+Imports Microsoft.VisualBasic
 
 Module Program
     Const Alphabet As String =
@@ -59,10 +60,10 @@ Module Program
         Dim line As String = If(Console.ReadLine(), "")
         Console.WriteLine(EncodeBase64(Encoding.UTF8.GetBytes(line)))
 
-        Dim tokens As String() = Console.In.ReadToEnd().Split(
-            Array.Empty(Of Char)(), StringSplitOptions.RemoveEmptyEntries)
-        For Each token As String In tokens
-            Dim data As Byte() = DecodeBase64(token)
+        Dim encodedLines As String() = Console.In.ReadToEnd().Split(
+            {vbCr, vbLf}, StringSplitOptions.RemoveEmptyEntries)
+        For Each text As String In encodedLines
+            Dim data As Byte() = DecodeBase64(text)
             If data Is Nothing Then
                 Console.WriteLine("BRAK")
             Else
