@@ -82,6 +82,7 @@ export default defineCases({
         '978839512743X',
         '97883951274340',
         '59O1234567893',
+        'książka 839512743X',
         '0'.repeat(100),
       ].map(text => [text, 'NIE']),
     ),

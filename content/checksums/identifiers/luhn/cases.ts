@@ -37,6 +37,7 @@ export default defineCases({
     createCase('empty line', '', 'NIE'),
     // Skipping the colon, or reading it as 0 or 10, would give a valid sum.
     createCase('non-digit character', ':74389065', 'NIE'),
+    createCase('non-ASCII separator', '7438–9065', 'NIE'),
     createCase(
       'long number',
       random.array(20000, () => random.pick(VALID_PAIRS)).join(' '),

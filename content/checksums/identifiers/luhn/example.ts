@@ -20,18 +20,18 @@ function describeTerm({digit, doubled, value, sum}: Term): {
   const total = `Suma wynosi ${sum}.`;
   if (doubled === null) {
     return {
-      line: [3, 7],
+      line: [3, 8],
       message: `Cyfrę ${digit} dodajemy bez zmian. ${total}`,
     };
   }
   if (doubled === value) {
     return {
-      line: [5, 7],
+      line: [5, 8],
       message: `Podwajamy cyfrę ${digit} i dodajemy ${value}. ${total}`,
     };
   }
   return {
-    line: [5, 6, 7],
+    line: [5, 6, 7, 8],
     message: `Podwojona cyfra ${digit} to ${doubled}, więc dodajemy ${doubled} − 9 = ${value}. ${total}`,
   };
 }
@@ -93,7 +93,8 @@ export default defineExample({
     '  x ← d[n − k]',
     '  jeżeli k mod 2 = 0 to',
     '    x ← 2 · x',
-    '    jeżeli x > 9 to x ← x − 9',
+    '    jeżeli x > 9 to',
+    '      x ← x − 9',
     '  S ← S + x',
     'zwróć S mod 10 = 0',
   ],
@@ -119,7 +120,7 @@ export default defineExample({
     state.isValid = state.sum % 10 === 0;
     yield {
       state,
-      line: 8,
+      line: 9,
       message: state.isValid
         ? `Suma ${state.sum} jest wielokrotnością 10, więc numer przechodzi kontrolę.`
         : `Suma ${state.sum} nie jest wielokrotnością 10, więc w numerze jest błąd.`,

@@ -87,6 +87,7 @@ export default defineCases({
         '123456789X',
         '27182817O',
         'PL3141592659',
+        'spółka 3141592659',
         '0'.repeat(100),
       ].map(text => [text, 'NIE']),
     ),

@@ -105,6 +105,7 @@ export default defineCases({
         '083114592670',
         'O8311459267',
         '+8311459267',
+        'Ó8311459267',
         '1'.repeat(30),
       ].map(createInvalidQuery),
     ),

@@ -24,7 +24,7 @@ function createCase(name: string, messages: Message[]): TestCase {
   const answers: string[] = [];
   for (const [key, plaintext] of messages) {
     const ciphertext = encryptWithTable(plaintext, key);
-    queries.push(`S ${key} ${plaintext}`, `O ${key} ${ciphertext}`);
+    queries.push(`E ${key} ${plaintext}`, `D ${key} ${ciphertext}`);
     answers.push(ciphertext, plaintext);
   }
   return {
@@ -36,7 +36,7 @@ function createCase(name: string, messages: Message[]): TestCase {
 
 export default defineCases({
   input:
-    'Liczba $q$, a potem $q$ wierszy: polecenie `S` (szyfruj) albo `O` (odszyfruj), hasło (od 1 do 1000 wielkich liter A–Z) oraz tekst bez odstępów (od 1 do $100\\,000$ znaków ASCII).',
+    'Liczba $q$, a potem $q$ wierszy: polecenie `E` (szyfruj) albo `D` (odszyfruj), hasło (od 1 do 1000 wielkich liter A–Z) oraz tekst bez odstępów (od 1 do $100\\,000$ znaków ASCII).',
   output:
     'Dla każdego polecenia wiersz z szyfrogramem albo tekstem jawnym. Tabela nie jest dopełniana, więc wynik ma długość tekstu.',
   cases: [
@@ -44,8 +44,8 @@ export default defineCases({
       name: 'worked example',
       input: formatLines([
         2,
-        'S SOSNA SPOTKANIEPRZYMOLO',
-        'O SOSNA KPOTEMPNZOSARLOIY',
+        'E SOSNA SPOTKANIEPRZYMOLO',
+        'D SOSNA KPOTEMPNZOSARLOIY',
       ]),
       expected: formatLines(['KPOTEMPNZOSARLOIY', 'SPOTKANIEPRZYMOLO']),
     },

@@ -30,7 +30,7 @@ function createCase(name: string, messages: Message[]): TestCase {
   const answers: string[] = [];
   for (const [rowCount, plaintext] of messages) {
     const ciphertext = simulateZigzag(plaintext, rowCount);
-    queries.push(`S ${rowCount} ${plaintext}`, `O ${rowCount} ${ciphertext}`);
+    queries.push(`E ${rowCount} ${plaintext}`, `D ${rowCount} ${ciphertext}`);
     answers.push(ciphertext, plaintext);
   }
   return {
@@ -42,17 +42,17 @@ function createCase(name: string, messages: Message[]): TestCase {
 
 export default defineCases({
   input:
-    'Liczba $q$, a potem $q$ wierszy: polecenie `S` (szyfruj) albo `O` (odszyfruj), wysokość płotu $1 \\le k \\le 10^6$ oraz tekst. Tekst ma od 1 do $100\\,000$ znaków ASCII i nie zawiera odstępów.',
+    'Liczba $q$, a potem $q$ wierszy: polecenie `E` (szyfruj) albo `D` (odszyfruj), wysokość płotu $1 \\le k \\le 10^6$ oraz tekst. Tekst ma od 1 do $100\\,000$ znaków ASCII i nie zawiera odstępów.',
   output: 'Dla każdego polecenia wiersz z szyfrogramem albo tekstem jawnym.',
   cases: [
     {
       name: 'worked example',
-      input: formatLines([1, 'S 4 KLUCZPODDONICA']),
+      input: formatLines([1, 'E 4 KLUCZPODDONICA']),
       expected: formatLines(['KOCLPDIAUZDNCO']),
     },
     {
       name: 'decryption of the worked example',
-      input: formatLines([1, 'O 4 KOCLPDIAUZDNCO']),
+      input: formatLines([1, 'D 4 KOCLPDIAUZDNCO']),
       expected: formatLines(['KLUCZPODDONICA']),
     },
     createCase('no queries', []),

@@ -87,7 +87,7 @@ export default defineExample({
     mode: defineChoiceField({
       label: 'Działanie',
       default: 'encrypt',
-      options: {encrypt: 'Zaszyfruj', decrypt: 'Odszyfruj'},
+      options: {encrypt: 'Szyfruj', decrypt: 'Odszyfruj'},
     }),
   },
   presets: {
@@ -166,7 +166,7 @@ export default defineExample({
       if (Number(queryCount) !== 1) {
         return null;
       }
-      const mode: Mode = command === 'S' ? 'encrypt' : 'decrypt';
+      const mode: Mode = command === 'E' ? 'encrypt' : 'decrypt';
       return {text, rowCount: Number(rowCount), mode};
     },
     formatOutput: ({plaintext, ciphertext}, {mode}) =>

@@ -44,7 +44,7 @@ const repeatedLetters = Array.from(LETTERS, letter =>
 
 export default defineCases({
   input:
-    'Klucz złożony z liter łacińskich dowolnej wielkości, od 1 do 1000. Pod nim $q$, a potem $q$ wierszy: `E tekst` do zaszyfrowania albo `D tekst` do odszyfrowania. Każdy tekst mieści się w $100\\,000$ bajtów UTF-8.',
+    'Klucz: od 1 do 1000 liter łacińskich, wielkich lub małych. Pod nim $q$, a potem $q$ wierszy: `E tekst` do zaszyfrowania albo `D tekst` do odszyfrowania. Każdy tekst ma do $100\\,000$ bajtów w UTF-8.',
   output:
     'Po jednym wierszu na polecenie, przy czym klucz za każdym razem rusza od początku. Litery zachowują wielkość. Pozostałe znaki, także polskie litery, są przepisywane i nie zużywają klucza.',
   cases: [

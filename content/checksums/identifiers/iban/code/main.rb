@@ -23,8 +23,9 @@ def valid_iban?(iban)
 end
 
 def main
-  gets.to_i.times do
-    puts valid_iban?(gets.chomp.delete(' ').upcase) ? 'TAK' : 'NIE'
+  $stdin.set_encoding(Encoding::UTF_8)
+  $stdin.gets.to_i.times do
+    puts valid_iban?($stdin.gets.chomp.delete(' ').upcase) ? 'TAK' : 'NIE'
   end
 end
 

@@ -28,8 +28,9 @@ def convert_to_isbn13(isbn)
 end
 
 def main
-  gets.to_i.times do
-    number = gets.chomp.delete(' -')
+  $stdin.set_encoding(Encoding::UTF_8)
+  $stdin.gets.to_i.times do
+    number = $stdin.gets.chomp.delete(' -')
     if valid_isbn10?(number)
       puts convert_to_isbn13(number)
     else

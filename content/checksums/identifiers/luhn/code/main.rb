@@ -20,7 +20,8 @@ def luhn_valid?(number)
 end
 
 def main
-  puts luhn_valid?(gets.to_s.chomp) ? 'TAK' : 'NIE'
+  $stdin.set_encoding(Encoding::UTF_8)
+  puts luhn_valid?($stdin.gets.to_s.chomp) ? 'TAK' : 'NIE'
 end
 
 main if __FILE__ == $PROGRAM_NAME

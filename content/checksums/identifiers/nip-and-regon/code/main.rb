@@ -29,8 +29,9 @@ def valid_regon?(regon)
 end
 
 def main
-  gets.to_i.times do
-    number = gets.chomp.delete(' -')
+  $stdin.set_encoding(Encoding::UTF_8)
+  $stdin.gets.to_i.times do
+    number = $stdin.gets.chomp.delete(' -')
     if valid_nip?(number)
       puts 'NIP'
     else

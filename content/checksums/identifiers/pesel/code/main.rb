@@ -26,6 +26,7 @@ def parse_pesel(pesel)
 end
 
 def main
+  $stdin.set_encoding(Encoding::UTF_8)
   $stdin.read.split.drop(1).each do |pesel|
     person = parse_pesel(pesel)
     puts person ? "#{person.birth_date} #{person.sex}" : 'NIE'

@@ -1,5 +1,5 @@
 // Szyfr kolumnowy: czyta kolumny tekstu w kolejności liter hasła.
-// Wejście: q, a potem q wierszy: S (szyfruj) albo O (odszyfruj), hasło, tekst.
+// Wejście: q, a potem q wierszy: E (szyfruj) albo D (odszyfruj), hasło, tekst.
 // Wyjście: wynik każdego polecenia w osobnym wierszu.
 import java.util.Comparator;
 import java.util.List;
@@ -44,7 +44,7 @@ public class Main {
             String command = scanner.next();
             String key = scanner.next();
             String text = scanner.next();
-            if (command.equals("S")) {
+            if (command.equals("E")) {
                 System.out.println(encryptColumnar(text, key));
             } else {
                 System.out.println(decryptColumnar(text, key));

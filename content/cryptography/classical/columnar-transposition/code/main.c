@@ -1,5 +1,5 @@
 // Szyfr kolumnowy: czyta kolumny tekstu w kolejności liter hasła.
-// Wejście: q, a potem q wierszy: S (szyfruj) albo O (odszyfruj), hasło, tekst.
+// Wejście: q, a potem q wierszy: E (szyfruj) albo D (odszyfruj), hasło, tekst.
 // Wyjście: wynik każdego polecenia w osobnym wierszu.
 #include <stdio.h>
 #include <stdlib.h>
@@ -74,7 +74,7 @@ int main(void) {
         if (scanf(" %c %1000s %100000s", &command, key, text) != 3) {
             return EXIT_FAILURE;
         }
-        if (command == 'S') {
+        if (command == 'E') {
             encrypt_columnar(text, key, result);
         } else {
             decrypt_columnar(text, key, result);

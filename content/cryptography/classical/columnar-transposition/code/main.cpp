@@ -1,5 +1,5 @@
 // Szyfr kolumnowy: czyta kolumny tekstu w kolejności liter hasła.
-// Wejście: q, a potem q wierszy: S (szyfruj) albo O (odszyfruj), hasło, tekst.
+// Wejście: q, a potem q wierszy: E (szyfruj) albo D (odszyfruj), hasło, tekst.
 // Wyjście: wynik każdego polecenia w osobnym wierszu.
 #include <algorithm>
 #include <cstddef>
@@ -51,7 +51,7 @@ int main() {
         std::string key;
         std::string text;
         std::cin >> command >> key >> text;
-        if (command == "S") {
+        if (command == "E") {
             std::cout << encrypt_columnar(text, key) << '\n';
         } else {
             std::cout << decrypt_columnar(text, key) << '\n';

@@ -1,5 +1,5 @@
 // Szyfr kolumnowy: czyta kolumny tekstu w kolejności liter hasła.
-// Wejście: q, a potem q wierszy: S (szyfruj) albo O (odszyfruj), hasło, tekst.
+// Wejście: q, a potem q wierszy: E (szyfruj) albo D (odszyfruj), hasło, tekst.
 // Wyjście: wynik każdego polecenia w osobnym wierszu.
 using System;
 using System.Collections.Generic;
@@ -50,7 +50,7 @@ static class Program
             string line = Console.ReadLine() ?? "";
             var tokens = line.Split(' ', StringSplitOptions.RemoveEmptyEntries);
             var (command, key, text) = (tokens[0], tokens[1], tokens[2]);
-            Console.WriteLine(command == "S" ? EncryptColumnar(text, key)
+            Console.WriteLine(command == "E" ? EncryptColumnar(text, key)
                                              : DecryptColumnar(text, key));
         }
     }

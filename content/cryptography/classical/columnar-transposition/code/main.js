@@ -1,5 +1,5 @@
 // Szyfr kolumnowy: czyta kolumny tekstu w kolejności liter hasła.
-// Wejście: q, a potem q wierszy: S (szyfruj) albo O (odszyfruj), hasło, tekst.
+// Wejście: q, a potem q wierszy: E (szyfruj) albo D (odszyfruj), hasło, tekst.
 // Wyjście: wynik każdego polecenia w osobnym wierszu.
 'use strict';
 
@@ -38,7 +38,7 @@ function main() {
   const queryCount = Number(lines[0]);
   for (let i = 1; i <= queryCount; i++) {
     const [command, key, text] = lines[i].trim().split(/\s+/);
-    const transformText = command === 'S' ? encryptColumnar : decryptColumnar;
+    const transformText = command === 'E' ? encryptColumnar : decryptColumnar;
     console.log(transformText(text, key));
   }
 }

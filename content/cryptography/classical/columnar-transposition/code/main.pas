@@ -1,5 +1,5 @@
 // Szyfr kolumnowy: czyta kolumny tekstu w kolejności liter hasła.
-// Wejście: q, a potem q wierszy: S (szyfruj) albo O (odszyfruj), hasło, tekst.
+// Wejście: q, a potem q wierszy: E (szyfruj) albo D (odszyfruj), hasło, tekst.
 // Wyjście: wynik każdego polecenia w osobnym wierszu.
 program Main;
 
@@ -74,7 +74,7 @@ begin
   begin
     ReadLn(Line);
     Tokens := Line.Split([' '], TStringSplitOptions.ExcludeEmpty);
-    if Tokens[0] = 'S' then
+    if Tokens[0] = 'E' then
       WriteLn(EncryptColumnar(Tokens[2], Tokens[1]))
     else
       WriteLn(DecryptColumnar(Tokens[2], Tokens[1]));

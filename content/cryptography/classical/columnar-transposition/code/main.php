@@ -1,6 +1,6 @@
 <?php
 // Szyfr kolumnowy: czyta kolumny tekstu w kolejności liter hasła.
-// Wejście: q, a potem q wierszy: S (szyfruj) albo O (odszyfruj), hasło, tekst.
+// Wejście: q, a potem q wierszy: E (szyfruj) albo D (odszyfruj), hasło, tekst.
 // Wyjście: wynik każdego polecenia w osobnym wierszu.
 declare(strict_types=1);
 
@@ -42,7 +42,7 @@ function main(): void
     $queryCount = (int) fgets(STDIN);
     for ($i = 0; $i < $queryCount; $i++) {
         [$command, $key, $text] = fscanf(STDIN, '%s %s %s');
-        if ($command === 'S') {
+        if ($command === 'E') {
             echo encryptColumnar($text, $key), PHP_EOL;
         } else {
             echo decryptColumnar($text, $key), PHP_EOL;

@@ -1,5 +1,5 @@
 # Szyfr kolumnowy: czyta kolumny tekstu w kolejności liter hasła.
-# Wejście: q, a potem q wierszy: S (szyfruj) albo O (odszyfruj), hasło, tekst.
+# Wejście: q, a potem q wierszy: E (szyfruj) albo D (odszyfruj), hasło, tekst.
 # Wyjście: wynik każdego polecenia w osobnym wierszu.
 
 
@@ -27,7 +27,7 @@ def main() -> None:
     query_count = int(input())
     for _ in range(query_count):
         command, key, text = input().split()
-        if command == "S":
+        if command == "E":
             print(encrypt_columnar(text, key))
         else:
             print(decrypt_columnar(text, key))

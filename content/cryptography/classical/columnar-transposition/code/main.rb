@@ -1,5 +1,5 @@
 # Szyfr kolumnowy: czyta kolumny tekstu w kolejności liter hasła.
-# Wejście: q, a potem q wierszy: S (szyfruj) albo O (odszyfruj), hasło, tekst.
+# Wejście: q, a potem q wierszy: E (szyfruj) albo D (odszyfruj), hasło, tekst.
 # Wyjście: wynik każdego polecenia w osobnym wierszu.
 
 def sort_columns(key)
@@ -28,7 +28,7 @@ def main
   query_count = $stdin.gets.to_i
   query_count.times do
     command, key, text = $stdin.gets.split
-    if command == 'S'
+    if command == 'E'
       puts encrypt_columnar(text, key)
     else
       puts decrypt_columnar(text, key)

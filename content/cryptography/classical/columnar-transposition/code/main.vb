@@ -1,5 +1,5 @@
 ' Szyfr kolumnowy: czyta kolumny tekstu w kolejności liter hasła.
-' Wejście: q, a potem q wierszy: S (szyfruj) albo O (odszyfruj), hasło, tekst.
+' Wejście: q, a potem q wierszy: E (szyfruj) albo D (odszyfruj), hasło, tekst.
 ' Wyjście: wynik każdego polecenia w osobnym wierszu.
 Option Strict On
 
@@ -44,7 +44,7 @@ Module Program
             Dim tokens As String() = Console.ReadLine().Split(
                 " "c, StringSplitOptions.RemoveEmptyEntries)
             Dim key As String = tokens(1)
-            If tokens(0) = "S" Then
+            If tokens(0) = "E" Then
                 Console.WriteLine(EncryptColumnar(tokens(2), key))
             Else
                 Console.WriteLine(DecryptColumnar(tokens(2), key))

@@ -1,5 +1,5 @@
 // Szyfr płotkowy: zapisuje tekst zygzakiem w k wierszach i czyta wierszami.
-// Wejście: q, a potem q wierszy: S (szyfruj) albo O (odszyfruj), k, tekst.
+// Wejście: q, a potem q wierszy: E (szyfruj) albo D (odszyfruj), k, tekst.
 // Wyjście: wynik każdego polecenia w osobnym wierszu.
 import java.util.Scanner;
 
@@ -48,7 +48,7 @@ public class Main {
             String command = scanner.next();
             int rowCount = scanner.nextInt();
             String text = scanner.next();
-            if (command.equals("S")) {
+            if (command.equals("E")) {
                 System.out.println(encryptRailFence(text, rowCount));
             } else {
                 System.out.println(decryptRailFence(text, rowCount));

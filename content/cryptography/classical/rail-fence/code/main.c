@@ -1,5 +1,5 @@
 // Szyfr płotkowy: zapisuje tekst zygzakiem w k wierszach i czyta wierszami.
-// Wejście: q, a potem q wierszy: S (szyfruj) albo O (odszyfruj), k, tekst.
+// Wejście: q, a potem q wierszy: E (szyfruj) albo D (odszyfruj), k, tekst.
 // Wyjście: wynik każdego polecenia w osobnym wierszu.
 #include <stdio.h>
 #include <stdlib.h>
@@ -66,7 +66,7 @@ int main(void) {
         if (scanf(" %c %d %100000s", &command, &row_count, text) != 3) {
             return EXIT_FAILURE;
         }
-        if (command == 'S') {
+        if (command == 'E') {
             encrypt_rail_fence(text, row_count, result);
         } else {
             decrypt_rail_fence(text, row_count, result);

@@ -1,5 +1,5 @@
 // Szyfr płotkowy: zapisuje tekst zygzakiem w k wierszach i czyta wierszami.
-// Wejście: q, a potem q wierszy: S (szyfruj) albo O (odszyfruj), k, tekst.
+// Wejście: q, a potem q wierszy: E (szyfruj) albo D (odszyfruj), k, tekst.
 // Wyjście: wynik każdego polecenia w osobnym wierszu.
 #include <algorithm>
 #include <iostream>
@@ -52,7 +52,7 @@ int main() {
         int row_count = 0;
         std::string text;
         std::cin >> command >> row_count >> text;
-        if (command == "S") {
+        if (command == "E") {
             std::cout << encrypt_rail_fence(text, row_count) << '\n';
         } else {
             std::cout << decrypt_rail_fence(text, row_count) << '\n';

@@ -1,5 +1,5 @@
 // Szyfr płotkowy: zapisuje tekst zygzakiem w k wierszach i czyta wierszami.
-// Wejście: q, a potem q wierszy: S (szyfruj) albo O (odszyfruj), k, tekst.
+// Wejście: q, a potem q wierszy: E (szyfruj) albo D (odszyfruj), k, tekst.
 // Wyjście: wynik każdego polecenia w osobnym wierszu.
 using System;
 using System.Collections.Generic;
@@ -55,7 +55,7 @@ static class Program
             string line = Console.ReadLine() ?? "";
             var tokens = line.Split(' ', StringSplitOptions.RemoveEmptyEntries);
             int rowCount = int.Parse(tokens[1]);
-            if (tokens[0] == "S")
+            if (tokens[0] == "E")
             {
                 Console.WriteLine(EncryptRailFence(tokens[2], rowCount));
             }

@@ -1,5 +1,5 @@
 // Szyfr płotkowy: zapisuje tekst zygzakiem w k wierszach i czyta wierszami.
-// Wejście: q, a potem q wierszy: S (szyfruj) albo O (odszyfruj), k, tekst.
+// Wejście: q, a potem q wierszy: E (szyfruj) albo D (odszyfruj), k, tekst.
 // Wyjście: wynik każdego polecenia w osobnym wierszu.
 'use strict';
 
@@ -43,7 +43,7 @@ function main() {
   const queryCount = Number(lines[0]);
   for (let i = 1; i <= queryCount; i++) {
     const [command, rowCount, text] = lines[i].trim().split(/\s+/);
-    const transformText = command === 'S' ? encryptRailFence : decryptRailFence;
+    const transformText = command === 'E' ? encryptRailFence : decryptRailFence;
     console.log(transformText(text, Number(rowCount)));
   }
 }

@@ -1,5 +1,5 @@
 // Szyfr płotkowy: zapisuje tekst zygzakiem w k wierszach i czyta wierszami.
-// Wejście: q, a potem q wierszy: S (szyfruj) albo O (odszyfruj), k, tekst.
+// Wejście: q, a potem q wierszy: E (szyfruj) albo D (odszyfruj), k, tekst.
 // Wyjście: wynik każdego polecenia w osobnym wierszu.
 program Main;
 
@@ -67,7 +67,7 @@ begin
   for I := 1 to QueryCount do
   begin
     ReadLn(Command, RowCount, Line);
-    if Command = 'S' then
+    if Command = 'E' then
       WriteLn(EncryptRailFence(Trim(Line), RowCount))
     else
       WriteLn(DecryptRailFence(Trim(Line), RowCount));

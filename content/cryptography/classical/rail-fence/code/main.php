@@ -1,6 +1,6 @@
 <?php
 // Szyfr płotkowy: zapisuje tekst zygzakiem w k wierszach i czyta wierszami.
-// Wejście: q, a potem q wierszy: S (szyfruj) albo O (odszyfruj), k, tekst.
+// Wejście: q, a potem q wierszy: E (szyfruj) albo D (odszyfruj), k, tekst.
 // Wyjście: wynik każdego polecenia w osobnym wierszu.
 declare(strict_types=1);
 
@@ -52,7 +52,7 @@ function main(): void
     $queryCount = (int) fgets(STDIN);
     for ($i = 0; $i < $queryCount; $i++) {
         [$command, $rowCount, $text] = fscanf(STDIN, '%s %d %s');
-        if ($command === 'S') {
+        if ($command === 'E') {
             echo encryptRailFence($text, $rowCount), PHP_EOL;
         } else {
             echo decryptRailFence($text, $rowCount), PHP_EOL;

@@ -1,5 +1,5 @@
 # Szyfr płotkowy: zapisuje tekst zygzakiem w k wierszach i czyta wierszami.
-# Wejście: q, a potem q wierszy: S (szyfruj) albo O (odszyfruj), k, tekst.
+# Wejście: q, a potem q wierszy: E (szyfruj) albo D (odszyfruj), k, tekst.
 # Wyjście: wynik każdego polecenia w osobnym wierszu.
 
 
@@ -36,7 +36,7 @@ def main() -> None:
     query_count = int(input())
     for _ in range(query_count):
         command, row_count, text = input().split()
-        if command == "S":
+        if command == "E":
             print(encrypt_rail_fence(text, int(row_count)))
         else:
             print(decrypt_rail_fence(text, int(row_count)))

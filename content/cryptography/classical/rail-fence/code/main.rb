@@ -1,5 +1,5 @@
 # Szyfr płotkowy: zapisuje tekst zygzakiem w k wierszach i czyta wierszami.
-# Wejście: q, a potem q wierszy: S (szyfruj) albo O (odszyfruj), k, tekst.
+# Wejście: q, a potem q wierszy: E (szyfruj) albo D (odszyfruj), k, tekst.
 # Wyjście: wynik każdego polecenia w osobnym wierszu.
 
 # Zwraca indeksy tekstu jawnego w kolejności czytania wierszami.
@@ -37,7 +37,7 @@ def main
   query_count = $stdin.gets.to_i
   query_count.times do
     command, row_count, text = $stdin.gets.split
-    if command == 'S'
+    if command == 'E'
       puts encrypt_rail_fence(text, row_count.to_i)
     else
       puts decrypt_rail_fence(text, row_count.to_i)

@@ -1,5 +1,5 @@
 ' Szyfr płotkowy: zapisuje tekst zygzakiem w k wierszach i czyta wierszami.
-' Wejście: q, a potem q wierszy: S (szyfruj) albo O (odszyfruj), k, tekst.
+' Wejście: q, a potem q wierszy: E (szyfruj) albo D (odszyfruj), k, tekst.
 ' Wyjście: wynik każdego polecenia w osobnym wierszu.
 Option Strict On
 
@@ -50,7 +50,7 @@ Module Program
             Dim tokens As String() = Console.ReadLine().Split(
                 " "c, StringSplitOptions.RemoveEmptyEntries)
             Dim rowCount As Integer = Integer.Parse(tokens(1))
-            If tokens(0) = "S" Then
+            If tokens(0) = "E" Then
                 Console.WriteLine(EncryptRailFence(tokens(2), rowCount))
             Else
                 Console.WriteLine(DecryptRailFence(tokens(2), rowCount))
