@@ -26,7 +26,7 @@ export async function openPhonePage(
     ...options,
   });
   page.setDefaultTimeout(120_000);
-  const server = await serveDirectories(bundleDirectory, buildWebApp());
+  const server = await serveDirectories(bundleDirectory, await buildWebApp());
   page.on('close', server.close);
   await page.goto(server.url);
   await page.getByRole('tab', {name: 'Start'}).waitFor();

@@ -27,14 +27,13 @@ function applyRules(word: string, rules: [RegExp, string][]): string {
 }
 
 // Repeats, because a base form may itself look inflected: problemu, problem.
-function stripInflection(word: string): string {
-  const match = INFLECTION.exec(word);
-  return match ? stripInflection(match[1]) : word;
+function stripRepeatedly(word: string, pattern: RegExp): string {
+  const match = pattern.exec(word);
+  return match ? stripRepeatedly(match[1], pattern) : word;
 }
 
 function stripSuffixes(word: string): string {
-  const base = stripInflection(word);
-  return (OWANIE.exec(base) ?? DERIVATION.exec(base))?.[1] ?? base;
+  return [INFLECTION, OWANIE, DERIVATION].reduce(stripRepeatedly, word);
 }
 
 export function stemWord(foldedWord: string): string {

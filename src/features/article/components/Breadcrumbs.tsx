@@ -41,6 +41,7 @@ export function Breadcrumbs({
               variant="caption"
               color="primary"
               maxFontSizeMultiplier={1.3}
+              numberOfLines={2}
               style={styles.shrinking}>
               {title}
             </AppText>
@@ -60,7 +61,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,
-    maxWidth: '50%',
+    maxWidth: '45%',
     paddingRight: SPACING.sm,
   },
   shrinking: {flexShrink: 1},

@@ -49,6 +49,9 @@ sup {
   outline: 2px solid var(--app-primary);
   outline-offset: 2px;
 }
+input[type='range']:focus-visible {
+  outline-offset: -6px;
+}
 
 .visually-hidden {
   position: absolute;
