@@ -24,7 +24,7 @@ function formatSide(length: number): string {
 function describeComparison({x, y}: Sides, epsilon: number): string {
   const difference = formatDecimal(Number((x - y).toPrecision(4)), 12);
   const threshold = formatDecimal(Number((epsilon * x).toPrecision(4)), 12);
-  return `Boki różnią się o ${difference}, a dopuszczamy ε · x ≈ ${threshold}.`;
+  return `Boki różnią się o ${difference}, a dopuszczamy εx ≈ ${threshold}.`;
 }
 
 /** The rectangle and the square share their bottom left corner, the origin. */

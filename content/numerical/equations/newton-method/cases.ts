@@ -54,6 +54,12 @@ export default defineCases({
       {coefficients: [1, 0, -5, 0], start: 1.2},
       -Math.sqrt(5),
     ),
+    // The iterates alternate between the two doubles nearest to sqrt(2).
+    createCase(
+      'epsilon below the spacing of doubles',
+      {coefficients: [1, 0, -2], start: 1, epsilon: 1e-20},
+      null,
+    ),
     createCase(
       'overflow with no real root',
       {coefficients: [1, 0, 1], start: 1e-200},

@@ -36,7 +36,7 @@ function createRandomEquations(count: number): Equation[] {
 
 export default defineCases({
   input:
-    'Liczba równań $n$, a potem dla każdego z nich współczynniki rzeczywiste $a \\ne 0$, $b$ i $c$.',
+    'Liczba równań $n$, a potem dla każdego z nich współczynniki rzeczywiste $a \\ne 0$, $b$ i $c$. Niezerowe współczynniki mają moduły od $10^{-100}$ do $10^{100}$, a moduły pierwiastków nie przekraczają $10^{20}$.',
   output:
     'Dla każdego równania wiersz z jego różnymi pierwiastkami, rosnąco i z dziesięcioma cyframi po kropce, albo `BRAK`.',
   tolerance: 1e-10,
@@ -66,6 +66,10 @@ export default defineCases({
     createCase('cancellation with a small a', [
       {coefficients: [1e-17, 1, -2], roots: [-1e17, 2]},
       {coefficients: [1e-17, -4, 1], roots: [0.25, 4e17]},
+    ]),
+    createCase('coefficients at the magnitude limits', [
+      {coefficients: [1e-100, -3e-100, 2e-100], roots: [1, 2]},
+      {coefficients: [1e99, -7e99, 1e100], roots: [2, 5]},
     ]),
     createCase('close roots', [
       {coefficients: [1e6, -2000001, 1000001], roots: [1, 1.000001]},
