@@ -53,6 +53,24 @@ function createRandomPoints(count: number, limit: number): Point[] {
   ]);
 }
 
+/** Each column is sorted by angle, which makes some quicksorts quadratic. */
+function createTwoColumnCase(name: string, height: number): TestCase {
+  const createColumn = (x: number): Point[] =>
+    Array.from({length: height + 1}, (_, y) => [x, y]);
+  const points = [[0, 0], ...createColumn(999_999), ...createColumn(1e6)];
+  const hull = [
+    [0, 0],
+    [1e6, 0],
+    [1e6, height],
+    [999_999, height],
+  ];
+  return {
+    name,
+    input: formatLines([points.length, ...points]),
+    expected: formatLines([hull.length, ...hull]),
+  };
+}
+
 export default defineCases({
   input:
     'Liczba punktów $n \\ge 1$, a po niej $n$ par współrzędnych całkowitych $x$, $y$ od $-10^6$ do $10^6$. Punkty mogą się powtarzać.',
@@ -96,5 +114,6 @@ export default defineCases({
       createRandomPoints(150, 3),
     ),
     createCase('2,000 random points', createRandomPoints(2000, 1e6)),
+    createTwoColumnCase('two concatenated sorted runs', 30_000),
   ],
 });

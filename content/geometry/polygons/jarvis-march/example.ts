@@ -77,7 +77,7 @@ function describeState(state: State): string {
       return `Nic nie leży na prawo od ${previous}${current}, więc to bok otoczki. Przechodzimy do ${current}.`;
     }
     case 'finish':
-      return `Przebieg wygrał punkt startowy ${names[0]}. Otoczka jest zamknięta: ${names.join(', ')}.`;
+      return `Wracamy do punktu startowego ${names[0]}. Otoczka jest zamknięta: ${names.join(', ')}.`;
   }
 }
 
@@ -161,7 +161,7 @@ export default defineExample({
     },
   },
   pseudocode: [
-    'start ← pierwszy z lewej z najniższych',
+    'start ← lewy z najniższych punktów',
     'p ← start',
     'powtarzaj',
     '  dopisz p do otoczki',

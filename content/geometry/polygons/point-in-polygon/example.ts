@@ -1,9 +1,8 @@
 import {
   createPlane,
   drawPlane,
-  getDistance,
   overlay,
-  type Drawing,
+  type Box,
   type Mark,
   type Point,
 } from '@kit';
@@ -13,8 +12,6 @@ import {
   definePointsField,
   formatDecimal,
   readNumbers,
-  type InputOf,
-  type Stage,
   type Step,
   type Steps,
 } from '@player';
@@ -34,7 +31,7 @@ interface State {
 
 const MAX_X = 12;
 const MAX_Y = 8;
-const DRAG_RADIUS = 24;
+const DRAG_HANDLE_SIZE = 44;
 
 const plane = createPlane({x: [0, MAX_X], y: [0, MAX_Y]});
 const fields = {
@@ -79,33 +76,14 @@ function snapToGrid(position: Point): Point {
   };
 }
 
-/** A tap moves the query point. A drag moves it or the nearest vertex. */
-function createEditor(stage: Stage<InputOf<typeof fields>>): Drawing {
-  const {x, y, polygon} = stage.input;
-  const query = {x, y};
-
-  function findDraggedPoint(start: Point): Point | undefined {
-    const measureDistance = (point: Point) =>
-      getDistance(plane.toDrawing(point), start);
-    return [query, ...polygon]
-      .sort((a, b) => measureDistance(a) - measureDistance(b))
-      .find(point => measureDistance(point) <= DRAG_RADIUS);
-  }
-
-  return stage.createTouchArea(plane.frame, {
-    onTap: snapToGrid,
-    canDrag: start => findDraggedPoint(start) !== undefined,
-    onDrag(position, start) {
-      const dragged = findDraggedPoint(start);
-      const target = snapToGrid(position);
-      if (dragged === query) {
-        return target;
-      }
-      return {
-        polygon: polygon.map(vertex => (vertex === dragged ? target : vertex)),
-      };
-    },
-  });
+function getDragHandleBox(point: Point): Box {
+  const center = plane.toDrawing(point);
+  return {
+    x: center.x - DRAG_HANDLE_SIZE / 2,
+    y: center.y - DRAG_HANDLE_SIZE / 2,
+    width: DRAG_HANDLE_SIZE,
+    height: DRAG_HANDLE_SIZE,
+  };
 }
 
 function describeTest(test: EdgeTest): Omit<Step<State>, 'state'> {
@@ -148,7 +126,8 @@ export default defineExample({
     'Wzdłuż boku': {x: 0, y: 7, polygon: SAMPLE_POLYGON},
     'Na brzegu': {x: 9, y: 6, polygon: SAMPLE_POLYGON},
   },
-  hint: 'Dotknij płaszczyzny, aby przenieść punkt P. Wierzchołki i punkt możesz też przeciągać.',
+  hint: 'Przeciągaj punkt P i wierzchołki. Dotknięcie dodaje wierzchołek albo go usuwa.',
+  afterTap: 'finish',
   pseudocode: [
     'k ← 0',
     'dla każdego boku UV wykonuj',
@@ -216,7 +195,8 @@ export default defineExample({
         {points: polygon, labels: VERTEX_NAMES},
         {point: [x, y], label: 'P', tone: 'accent', radius: 6},
       ]),
-      createEditor(stage),
+      stage.editPoints('polygon', plane.toDrawing),
+      stage.createTouchArea(getDragHandleBox({x, y}), {onDrag: snapToGrid}),
     );
   },
   legend: {

@@ -97,13 +97,11 @@ export const trace = stackVertically([
   addLegend(
     drawPlane({x: [0, MAX_X], y: [0, 8]}, [
       {polygon: SAMPLE_POLYGON},
-      ...edgeTests
-        .filter(isCrossing)
-        .map(({edge}): Mark => ({
-          vector: edge,
-          tone: 'success',
-          strokeWidth: 3,
-        })),
+      ...edgeTests.filter(isCrossing).map(({edge}): Mark => ({
+        vector: edge,
+        tone: 'success',
+        strokeWidth: 3,
+      })),
       ...createRayMarks(SAMPLE_POINT, 'P', 'accent'),
       {points: SAMPLE_POLYGON, labels: VERTEX_NAMES},
     ]),

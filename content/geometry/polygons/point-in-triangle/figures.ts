@@ -62,7 +62,7 @@ const results = Object.entries(QUERY_POINTS).map(([label, point]) => ({
 
 export const flowchart = drawFlowchart([
   {input: 'A, B, C, P'},
-  'd₁ ← d(A, B, P)\nd₂ ← d(B, C, P)\nd₃ ← d(C, A, P)',
+  'd₁ ← det(A, B, P)\nd₂ ← det(B, C, P)\nd₃ ← det(C, A, P)',
   {if: 'są plus i minus', then: [{return: '„NIE”'}]},
   {if: 'jest zero', then: [{return: '„BRZEG”'}]},
   {return: '„TAK”'},

@@ -98,7 +98,7 @@ export const positions = arrangeInGrid(
 export const flowchart = drawFlowchart([
   {input: 'A, r_{A}, B, r_{B}'},
   {if: 'A = B oraz r_{A} = r_{B}', then: [{return: '∞'}]},
-  'oblicz z oraz w',
+  'oblicz liczby z oraz w',
   {if: 'z < 0 lub w < 0', then: [{return: '0'}]},
   {if: 'z = 0 lub w = 0', then: [{return: '1'}]},
   {return: '2'},

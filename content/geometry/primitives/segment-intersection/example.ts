@@ -26,7 +26,8 @@ interface State {
 const plane = createPlane({x: [0, 12], y: [0, 8]});
 
 function formatPoint({x, y}: Point): string {
-  return `(${formatDecimal(x, 2)}; ${formatDecimal(y, 2)})`;
+  const separator = Number.isInteger(x) && Number.isInteger(y) ? ',' : ';';
+  return `(${formatDecimal(x, 2)}${separator} ${formatDecimal(y, 2)})`;
 }
 
 function formatDeterminant({name, determinant}: Endpoint): string {

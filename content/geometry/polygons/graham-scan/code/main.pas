@@ -5,24 +5,11 @@ program Main;
 
 {$mode objfpc}{$H+}
 
-uses
-  Generics.Collections, Generics.Defaults, Math;
-
 type
   TPoint = record
     X, Y: Int64;
   end;
   TPoints = array of TPoint;
-  TPointArrayHelper = specialize TArrayHelper<TPoint>;
-  IPointComparer = specialize IComparer<TPoint>;
-
-  TAngleComparer = class(TInterfacedObject, IPointComparer)
-  private
-    FPivot: TPoint;
-  public
-    constructor Create(const Pivot: TPoint);
-    function Compare(constref A, B: TPoint): Integer;
-  end;
 
 // Wynik dodatni oznacza skręt w lewo, a zero punkty współliniowe.
 function ComputeTurn(const A, B, C: TPoint): Int64;
@@ -35,19 +22,44 @@ begin
   Result := Sqr(B.X - A.X) + Sqr(B.Y - A.Y);
 end;
 
-constructor TAngleComparer.Create(const Pivot: TPoint);
+function IsBefore(const Pivot, A, B: TPoint): Boolean;
+var
+  Turn: Int64;
 begin
-  inherited Create;
-  FPivot := Pivot;
+  Turn := ComputeTurn(Pivot, A, B);
+  if Turn <> 0 then
+    Exit(Turn > 0);
+  // Bliższy punkt musi być pierwszy, żeby dalszy zdjął go ze stosu.
+  Result := ComputeSquaredDistance(Pivot, A) < ComputeSquaredDistance(Pivot, B);
 end;
 
-function TAngleComparer.Compare(constref A, B: TPoint): Integer;
+// Sortujemy przez scalanie, bo biblioteczne TArrayHelper.Sort działa w czasie
+// kwadratowym na przykład dla dwóch sklejonych ciągów rosnących.
+function SortByAngle(const Pivot: TPoint; const Points: TPoints): TPoints;
+var
+  Left, Right: TPoints;
+  Middle, I, J, K: Integer;
 begin
-  Result := -Sign(ComputeTurn(FPivot, A, B));
-  // Bliższy punkt musi być pierwszy, żeby dalszy zdjął go ze stosu.
-  if Result = 0 then
-    Result := CompareValue(ComputeSquaredDistance(FPivot, A),
-      ComputeSquaredDistance(FPivot, B));
+  Result := Copy(Points);
+  if Length(Points) < 2 then
+    Exit;
+  Middle := Length(Points) div 2;
+  Left := SortByAngle(Pivot, Copy(Points, 0, Middle));
+  Right := SortByAngle(Pivot, Copy(Points, Middle, Length(Points) - Middle));
+  I := 0;
+  J := 0;
+  for K := 0 to High(Result) do
+    if (J = Length(Right)) or
+      ((I < Length(Left)) and IsBefore(Pivot, Left[I], Right[J])) then
+    begin
+      Result[K] := Left[I];
+      Inc(I);
+    end
+    else
+    begin
+      Result[K] := Right[J];
+      Inc(J);
+    end;
 end;
 
 function FindLowest(const Points: TPoints): TPoint;
@@ -64,14 +76,11 @@ end;
 function GrahamScan(const Points: TPoints): TPoints;
 var
   SortedPoints: TPoints;
-  Comparer: IPointComparer;
   Pivot, Point: TPoint;
   Size: Integer;
 begin
   Pivot := FindLowest(Points);
-  Comparer := TAngleComparer.Create(Pivot);
-  SortedPoints := Copy(Points);
-  TPointArrayHelper.Sort(SortedPoints, Comparer);
+  SortedPoints := SortByAngle(Pivot, Points);
 
   // Stos zawiera otoczkę punktów rozpatrzonych do tej pory.
   Result := nil;
