@@ -124,6 +124,10 @@ function formatComplex({x, y}: Point): string {
 export default defineExplorer({
   title: 'Zbiory Mandelbrota i Julii',
   fields,
+  visibleWhen: {
+    realPart: ({fractal}) => fractal === 'julia',
+    imaginaryPart: ({fractal}) => fractal === 'julia',
+  },
   presets: {
     Spirale: createMandelbrotPreset({x: -0.7463, y: 0.1102}, 256),
     'Mała kopia': createMandelbrotPreset({x: -1.765, y: 0}, 64),

@@ -42,7 +42,6 @@ function drawDiagonals(rows: number[], tone: Tone): Drawing {
   const sum = products.reduce((total, product) => total + product);
   return addCaption(
     drawMatrix(extended, {
-      brackets: 'bars',
       dividerBefore: 3,
       cellWidth: 44,
       cellHeight: 36,

@@ -35,7 +35,7 @@ export default defineCases({
   input:
     'Liczba równań $n \\ge 1$, a potem dla każdego równania $n$ współczynników i wyraz wolny. Ułamki zapisujemy z kropką.',
   output:
-    'Niewiadome z sześcioma cyframi po kropce, `BRAK` dla układu sprzecznego albo `INF` dla nieoznaczonego.',
+    'Niewiadome z sześcioma cyframi po kropce, `BRAK` dla układu sprzecznego albo `INF` dla nieoznaczonego. Zapis `-0.000000` oznacza zero.',
   tolerance: 1e-6,
   cases: [
     createCase('worked example', RECEIPTS, [3, 2, 5]),

@@ -73,7 +73,7 @@ export default defineCases({
   input:
     'Liczby $n \\ge 1$ i $q \\ge 0$, potem $n$ wierszy macierzy $A$ oraz $q$ prawych stron po $n$ liczb.',
   output:
-    'Tablica $p$, potem $n$ wierszy wspólnej tablicy czynników $L$ i $U$, a na końcu $q$ rozwiązań. Liczby rzeczywiste mają sześć cyfr po kropce. Gdy moduł elementu głównego spadnie poniżej $10^{-9}$, jedynym wynikiem jest `BRAK`.',
+    'Tablica $p$, potem $n$ wierszy wspólnej tablicy czynników $L$ i $U$, a na końcu $q$ rozwiązań. Liczby rzeczywiste mają sześć cyfr po kropce, a `-0.000000` oznacza zero. Gdy moduł elementu głównego spadnie poniżej $10^{-9}$, jedynym wynikiem jest `BRAK`.',
   tolerance: 1e-6,
   cases: [
     createCase('worked example', WORKED_EXAMPLE, {

@@ -148,7 +148,7 @@ function drawCancellation(): Drawing {
     ),
     [
       {tone: 'success', label: 'zostaje w C_{11}'},
-      {tone: 'danger', label: 'skraca się'},
+      {tone: 'danger', label: 'redukuje się'},
     ],
   );
 }

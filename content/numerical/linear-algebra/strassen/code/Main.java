@@ -8,7 +8,7 @@ public class Main {
     // Bloki o takim lub mniejszym boku taniej jest mnożyć z definicji.
     private static final int THRESHOLD = 16;
 
-    static long[][] add(long[][] a, long[][] b) {
+    static long[][] addBlocks(long[][] a, long[][] b) {
         long[][] sum = new long[a.length][a.length];
         for (int i = 0; i < a.length; i++) {
             for (int j = 0; j < a.length; j++) {
@@ -18,7 +18,7 @@ public class Main {
         return sum;
     }
 
-    static long[][] subtract(long[][] a, long[][] b) {
+    static long[][] subtractBlocks(long[][] a, long[][] b) {
         long[][] difference = new long[a.length][a.length];
         for (int i = 0; i < a.length; i++) {
             for (int j = 0; j < a.length; j++) {
@@ -71,19 +71,22 @@ public class Main {
         long[][] b21 = copyBlock(b, half, 0, half);
         long[][] b22 = copyBlock(b, half, half, half);
 
-        long[][] m1 = multiplyBlocks(add(a11, a22), add(b11, b22));
-        long[][] m2 = multiplyBlocks(add(a21, a22), b11);
-        long[][] m3 = multiplyBlocks(a11, subtract(b12, b22));
-        long[][] m4 = multiplyBlocks(a22, subtract(b21, b11));
-        long[][] m5 = multiplyBlocks(add(a11, a12), b22);
-        long[][] m6 = multiplyBlocks(subtract(a21, a11), add(b11, b12));
-        long[][] m7 = multiplyBlocks(subtract(a12, a22), add(b21, b22));
+        long[][] m1 = multiplyBlocks(addBlocks(a11, a22), addBlocks(b11, b22));
+        long[][] m2 = multiplyBlocks(addBlocks(a21, a22), b11);
+        long[][] m3 = multiplyBlocks(a11, subtractBlocks(b12, b22));
+        long[][] m4 = multiplyBlocks(a22, subtractBlocks(b21, b11));
+        long[][] m5 = multiplyBlocks(addBlocks(a11, a12), b22);
+        long[][] m6 =
+            multiplyBlocks(subtractBlocks(a21, a11), addBlocks(b11, b12));
+        long[][] m7 =
+            multiplyBlocks(subtractBlocks(a12, a22), addBlocks(b21, b22));
 
         long[][] c = new long[a.length][a.length];
-        setBlock(c, 0, 0, add(subtract(add(m1, m4), m5), m7));
-        setBlock(c, 0, half, add(m3, m5));
-        setBlock(c, half, 0, add(m2, m4));
-        setBlock(c, half, half, add(subtract(m1, m2), add(m3, m6)));
+        setBlock(c, 0, 0, addBlocks(subtractBlocks(addBlocks(m1, m4), m5), m7));
+        setBlock(c, 0, half, addBlocks(m3, m5));
+        setBlock(c, half, 0, addBlocks(m2, m4));
+        setBlock(c, half, half,
+                 addBlocks(subtractBlocks(m1, m2), addBlocks(m3, m6)));
         return c;
     }
 

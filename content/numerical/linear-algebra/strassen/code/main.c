@@ -40,7 +40,7 @@ static void copy_block(Matrix target, Matrix source, int size) {
     }
 }
 
-static Matrix add(Matrix result, Matrix a, Matrix b) {
+static Matrix add_blocks(Matrix result, Matrix a, Matrix b) {
     for (int i = 0; i < result.size; i++) {
         for (int j = 0; j < result.size; j++) {
             get_row(result, i)[j] = get_row(a, i)[j] + get_row(b, i)[j];
@@ -49,7 +49,7 @@ static Matrix add(Matrix result, Matrix a, Matrix b) {
     return result;
 }
 
-static Matrix subtract(Matrix result, Matrix a, Matrix b) {
+static Matrix subtract_blocks(Matrix result, Matrix a, Matrix b) {
     for (int i = 0; i < result.size; i++) {
         for (int j = 0; j < result.size; j++) {
             get_row(result, i)[j] = get_row(a, i)[j] - get_row(b, i)[j];
@@ -88,19 +88,24 @@ static Matrix multiply_blocks(Matrix a, Matrix b) {
     // Wszystkie sumy pośrednie trafiają do dwóch macierzy roboczych.
     Matrix s = create_matrix(half);
     Matrix t = create_matrix(half);
-    Matrix m1 = multiply_blocks(add(s, a11, a22), add(t, b11, b22));
-    Matrix m2 = multiply_blocks(add(s, a21, a22), b11);
-    Matrix m3 = multiply_blocks(a11, subtract(t, b12, b22));
-    Matrix m4 = multiply_blocks(a22, subtract(t, b21, b11));
-    Matrix m5 = multiply_blocks(add(s, a11, a12), b22);
-    Matrix m6 = multiply_blocks(subtract(s, a21, a11), add(t, b11, b12));
-    Matrix m7 = multiply_blocks(subtract(s, a12, a22), add(t, b21, b22));
+    Matrix m1 =
+        multiply_blocks(add_blocks(s, a11, a22), add_blocks(t, b11, b22));
+    Matrix m2 = multiply_blocks(add_blocks(s, a21, a22), b11);
+    Matrix m3 = multiply_blocks(a11, subtract_blocks(t, b12, b22));
+    Matrix m4 = multiply_blocks(a22, subtract_blocks(t, b21, b11));
+    Matrix m5 = multiply_blocks(add_blocks(s, a11, a12), b22);
+    Matrix m6 =
+        multiply_blocks(subtract_blocks(s, a21, a11), add_blocks(t, b11, b12));
+    Matrix m7 =
+        multiply_blocks(subtract_blocks(s, a12, a22), add_blocks(t, b21, b22));
 
     Matrix c = create_matrix(a.size);
-    add(get_block(c, 0, 0, half), subtract(t, add(s, m1, m4), m5), m7);
-    add(get_block(c, 0, half, half), m3, m5);
-    add(get_block(c, half, 0, half), m2, m4);
-    add(get_block(c, half, half, half), subtract(s, m1, m2), add(t, m3, m6));
+    add_blocks(get_block(c, 0, 0, half),
+               subtract_blocks(t, add_blocks(s, m1, m4), m5), m7);
+    add_blocks(get_block(c, 0, half, half), m3, m5);
+    add_blocks(get_block(c, half, 0, half), m2, m4);
+    add_blocks(get_block(c, half, half, half), subtract_blocks(s, m1, m2),
+               add_blocks(t, m3, m6));
 
     Matrix temporaries[] = {s, t, m1, m2, m3, m4, m5, m6, m7};
     for (size_t i = 0; i < sizeof temporaries / sizeof *temporaries; i++) {

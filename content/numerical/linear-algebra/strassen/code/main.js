@@ -13,11 +13,11 @@ function createMatrix(size, getEntry) {
   return indexes.map(i => indexes.map(j => getEntry(i, j)));
 }
 
-function add(a, b) {
+function addBlocks(a, b) {
   return createMatrix(a.length, (i, j) => a[i][j] + b[i][j]);
 }
 
-function subtract(a, b) {
+function subtractBlocks(a, b) {
   return createMatrix(a.length, (i, j) => a[i][j] - b[i][j]);
 }
 
@@ -57,18 +57,18 @@ function multiplyBlocks(a, b) {
   const [a11, a12, a21, a22] = splitBlocks(a);
   const [b11, b12, b21, b22] = splitBlocks(b);
 
-  const m1 = multiplyBlocks(add(a11, a22), add(b11, b22));
-  const m2 = multiplyBlocks(add(a21, a22), b11);
-  const m3 = multiplyBlocks(a11, subtract(b12, b22));
-  const m4 = multiplyBlocks(a22, subtract(b21, b11));
-  const m5 = multiplyBlocks(add(a11, a12), b22);
-  const m6 = multiplyBlocks(subtract(a21, a11), add(b11, b12));
-  const m7 = multiplyBlocks(subtract(a12, a22), add(b21, b22));
+  const m1 = multiplyBlocks(addBlocks(a11, a22), addBlocks(b11, b22));
+  const m2 = multiplyBlocks(addBlocks(a21, a22), b11);
+  const m3 = multiplyBlocks(a11, subtractBlocks(b12, b22));
+  const m4 = multiplyBlocks(a22, subtractBlocks(b21, b11));
+  const m5 = multiplyBlocks(addBlocks(a11, a12), b22);
+  const m6 = multiplyBlocks(subtractBlocks(a21, a11), addBlocks(b11, b12));
+  const m7 = multiplyBlocks(subtractBlocks(a12, a22), addBlocks(b21, b22));
 
-  const c11 = add(subtract(add(m1, m4), m5), m7);
-  const c12 = add(m3, m5);
-  const c21 = add(m2, m4);
-  const c22 = add(subtract(m1, m2), add(m3, m6));
+  const c11 = addBlocks(subtractBlocks(addBlocks(m1, m4), m5), m7);
+  const c12 = addBlocks(m3, m5);
+  const c21 = addBlocks(m2, m4);
+  const c22 = addBlocks(subtractBlocks(m1, m2), addBlocks(m3, m6));
   return joinBlocks(c11, c12, c21, c22);
 }
 

@@ -12,7 +12,7 @@ function createMatrix(int $size): array
     return array_fill(0, $size, array_fill(0, $size, 0));
 }
 
-function add(array $a, array $b): array
+function addBlocks(array $a, array $b): array
 {
     foreach ($b as $i => $row) {
         foreach ($row as $j => $value) {
@@ -22,7 +22,7 @@ function add(array $a, array $b): array
     return $a;
 }
 
-function subtract(array $a, array $b): array
+function subtractBlocks(array $a, array $b): array
 {
     foreach ($b as $i => $row) {
         foreach ($row as $j => $value) {
@@ -80,18 +80,18 @@ function multiplyBlocks(array $a, array $b): array
     [$a11, $a12, $a21, $a22] = splitBlocks($a);
     [$b11, $b12, $b21, $b22] = splitBlocks($b);
 
-    $m1 = multiplyBlocks(add($a11, $a22), add($b11, $b22));
-    $m2 = multiplyBlocks(add($a21, $a22), $b11);
-    $m3 = multiplyBlocks($a11, subtract($b12, $b22));
-    $m4 = multiplyBlocks($a22, subtract($b21, $b11));
-    $m5 = multiplyBlocks(add($a11, $a12), $b22);
-    $m6 = multiplyBlocks(subtract($a21, $a11), add($b11, $b12));
-    $m7 = multiplyBlocks(subtract($a12, $a22), add($b21, $b22));
+    $m1 = multiplyBlocks(addBlocks($a11, $a22), addBlocks($b11, $b22));
+    $m2 = multiplyBlocks(addBlocks($a21, $a22), $b11);
+    $m3 = multiplyBlocks($a11, subtractBlocks($b12, $b22));
+    $m4 = multiplyBlocks($a22, subtractBlocks($b21, $b11));
+    $m5 = multiplyBlocks(addBlocks($a11, $a12), $b22);
+    $m6 = multiplyBlocks(subtractBlocks($a21, $a11), addBlocks($b11, $b12));
+    $m7 = multiplyBlocks(subtractBlocks($a12, $a22), addBlocks($b21, $b22));
 
-    $c11 = add(subtract(add($m1, $m4), $m5), $m7);
-    $c12 = add($m3, $m5);
-    $c21 = add($m2, $m4);
-    $c22 = add(subtract($m1, $m2), add($m3, $m6));
+    $c11 = addBlocks(subtractBlocks(addBlocks($m1, $m4), $m5), $m7);
+    $c12 = addBlocks($m3, $m5);
+    $c21 = addBlocks($m2, $m4);
+    $c22 = addBlocks(subtractBlocks($m1, $m2), addBlocks($m3, $m6));
     return joinBlocks($c11, $c12, $c21, $c22);
 }
 

@@ -9,11 +9,11 @@ Matrix = list[list[int]]
 THRESHOLD = 16
 
 
-def add(a: Matrix, b: Matrix) -> Matrix:
+def add_blocks(a: Matrix, b: Matrix) -> Matrix:
     return [[x + y for x, y in zip(*rows)] for rows in zip(a, b)]
 
 
-def subtract(a: Matrix, b: Matrix) -> Matrix:
+def subtract_blocks(a: Matrix, b: Matrix) -> Matrix:
     return [[x - y for x, y in zip(*rows)] for rows in zip(a, b)]
 
 
@@ -51,18 +51,18 @@ def multiply_blocks(a: Matrix, b: Matrix) -> Matrix:
     a11, a12, a21, a22 = split_blocks(a)
     b11, b12, b21, b22 = split_blocks(b)
 
-    m1 = multiply_blocks(add(a11, a22), add(b11, b22))
-    m2 = multiply_blocks(add(a21, a22), b11)
-    m3 = multiply_blocks(a11, subtract(b12, b22))
-    m4 = multiply_blocks(a22, subtract(b21, b11))
-    m5 = multiply_blocks(add(a11, a12), b22)
-    m6 = multiply_blocks(subtract(a21, a11), add(b11, b12))
-    m7 = multiply_blocks(subtract(a12, a22), add(b21, b22))
+    m1 = multiply_blocks(add_blocks(a11, a22), add_blocks(b11, b22))
+    m2 = multiply_blocks(add_blocks(a21, a22), b11)
+    m3 = multiply_blocks(a11, subtract_blocks(b12, b22))
+    m4 = multiply_blocks(a22, subtract_blocks(b21, b11))
+    m5 = multiply_blocks(add_blocks(a11, a12), b22)
+    m6 = multiply_blocks(subtract_blocks(a21, a11), add_blocks(b11, b12))
+    m7 = multiply_blocks(subtract_blocks(a12, a22), add_blocks(b21, b22))
 
-    c11 = add(subtract(add(m1, m4), m5), m7)
-    c12 = add(m3, m5)
-    c21 = add(m2, m4)
-    c22 = add(subtract(m1, m2), add(m3, m6))
+    c11 = add_blocks(subtract_blocks(add_blocks(m1, m4), m5), m7)
+    c12 = add_blocks(m3, m5)
+    c21 = add_blocks(m2, m4)
+    c22 = add_blocks(subtract_blocks(m1, m2), add_blocks(m3, m6))
     return join_blocks(c11, c12, c21, c22)
 
 
