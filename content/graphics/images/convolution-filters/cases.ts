@@ -7,6 +7,11 @@ import {
   type Matrix,
 } from './algorithm';
 
+const COMMENTED_IMAGE = [
+  [40, 55, 70],
+  [50, 90, 60],
+];
+
 const random = createRandom(4);
 
 /** Adds a scaled copy of `kernel` around each pixel of the padded image. */
@@ -54,7 +59,7 @@ function createCase(
 
 export default defineCases({
   input:
-    'Najpierw niepusty obraz PGM bez komentarzy: `P2`, szerokość, wysokość, jasność bieli $M \\le 255$ i wiersze pikseli. Po nim nieparzysty bok maski $k \\le 25$ oraz $k$ wierszy po $k$ wag całkowitych od $-10\\,000$ do $10\\,000$.',
+    'Najpierw niepusty obraz PGM: `P2`, szerokość, wysokość, jasność bieli $M \\le 255$ i wiersze pikseli. Po nim nieparzysty bok maski $k \\le 25$ oraz $k$ wierszy po $k$ wag całkowitych od $-10\\,000$ do $10\\,000$. Komentarze, od `#` do końca wiersza, są pomijane.',
   output:
     'Przefiltrowany obraz w tym samym formacie. Iloraz leżący dokładnie między dwiema jasnościami zaokrąglamy w górę.',
   cases: [
@@ -73,6 +78,45 @@ export default defineCases({
       [[200], [30]],
       random.array(7, () => random.integers(7, 0, 10_000)),
     ),
+    {
+      ...createCase(
+        'GIMP layout: a header comment and one pixel a line',
+        COMMENTED_IMAGE,
+        SHARPENING_KERNEL,
+      ),
+      input: formatLines([
+        'P2',
+        '# Created by GIMP version 2.10.34 PNM plug-in',
+        '3 2',
+        '255',
+        ...COMMENTED_IMAGE.flat(),
+        3,
+        ...SHARPENING_KERNEL,
+      ]),
+    },
+    {
+      ...createCase(
+        'comments between and adjacent to tokens',
+        COMMENTED_IMAGE,
+        SHARPENING_KERNEL,
+      ),
+      input: formatLines([
+        'P2# format',
+        '# zdjęcie 7 # 8',
+        '#',
+        '3# szerokość',
+        ' 2 # wysokość',
+        '255',
+        '40 55 70 # 9',
+        '50 90 60',
+        '3 # bok maski',
+        '0 -1 0',
+        '# środek',
+        '-1 5 -1',
+        '0 -1 0',
+        '# koniec',
+      ]),
+    },
     createCase(
       'random image and kernel',
       random.array(40, () => random.integers(60, 0, 255)),

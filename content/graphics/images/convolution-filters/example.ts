@@ -108,11 +108,14 @@ export default defineExample({
   legend: {primary: 'okno i obliczany piksel'},
   programs: {
     parseInput(text) {
-      const lines = text.trim().split('\n').slice(1);
-      const [[, height], [maxValue], ...rows] = lines.map(readNumbers);
-      return maxValue === MAX_VALUE
-        ? {image: rows.slice(0, height), kernel: rows.slice(height + 1)}
-        : null;
+      const numbers = readNumbers(text.replace(/^P2|#.*/g, ''));
+      const readMatrix = (columnCount: number, rowCount: number) =>
+        Array.from({length: rowCount}, () => numbers.splice(0, columnCount));
+      const [width, height, maxValue] = numbers.splice(0, 3);
+      const image = readMatrix(width, height);
+      const [kernelSize] = numbers.splice(0, 1);
+      const kernel = readMatrix(kernelSize, kernelSize);
+      return maxValue === MAX_VALUE ? {image, kernel} : null;
     },
     formatOutput: ({result}) =>
       [

@@ -1,5 +1,10 @@
 import {createRandom, defineCases, formatLines, type TestCase} from '@cases';
 
+const COMMENTED_IMAGE = [
+  [100, 120, 30],
+  [200, 90, 140],
+];
+
 const random = createRandom(6);
 
 /**
@@ -47,7 +52,7 @@ function createCase(name: string, image: number[][], maxValue = 255): TestCase {
 
 export default defineCases({
   input:
-    'Szary obraz PGM w wersji tekstowej, bez komentarzy. Nagłówek to `P2`, wymiary $w, h \\ge 1$ i jasność bieli $M$ od 1 do 255. Po nim następuje $w \\cdot h$ pikseli, wierszami od góry.',
+    'Szary obraz PGM w wersji tekstowej. Nagłówek to `P2`, wymiary $w, h \\ge 1$ i jasność bieli $M$ od 1 do 255. Po nim następuje $w \\cdot h$ pikseli, wierszami od góry. Komentarze, od `#` do końca wiersza, są pomijane.',
   output:
     'Obraz PGM z niezmienionym nagłówkiem, złożony wyłącznie z pikseli 0 i $M$.',
   cases: [
@@ -65,6 +70,33 @@ export default defineCases({
       random.array(4, () => random.integers(6, 0, 1)),
       1,
     ),
+    {
+      ...createCase(
+        'GIMP layout: a header comment and one pixel a line',
+        COMMENTED_IMAGE,
+      ),
+      input: formatLines([
+        'P2',
+        '# Created by GIMP version 2.10.34 PNM plug-in',
+        '3 2',
+        '255',
+        ...COMMENTED_IMAGE.flat(),
+      ]),
+    },
+    {
+      ...createCase('comments between and adjacent to tokens', COMMENTED_IMAGE),
+      input: formatLines([
+        'P2# format',
+        '# zdjęcie 7 # 8',
+        '#',
+        '3# szerokość',
+        ' 2 # wysokość',
+        '255',
+        '100 120 30 # 9',
+        '200 90 140',
+        '# koniec',
+      ]),
+    },
     createCase(
       'random image',
       random.array(80, () => random.integers(120, 0, 255)),

@@ -1,5 +1,10 @@
 import {createRandom, defineCases, formatLines, type TestCase} from '@cases';
 
+const COMMENTED_IMAGE = [
+  [80, 95, 95],
+  [120, 160, 110],
+];
+
 const random = createRandom(2);
 
 /** Ranks each pixel by comparing it with all pixels, without a histogram. */
@@ -33,7 +38,7 @@ function createCase(
 
 export default defineCases({
   input:
-    'Obraz w tekstowym formacie PGM, bez komentarzy: napis `P2`, dodatnia szerokość i wysokość, jasność bieli $M$ (od 1 do 255), a potem jasności pikseli wiersz po wierszu.',
+    'Obraz w tekstowym formacie PGM: napis `P2`, dodatnia szerokość i wysokość, jasność bieli $M$ (od 1 do 255), a potem jasności pikseli wiersz po wierszu. Komentarze, od `#` do końca wiersza, są pomijane.',
   output:
     'Obraz PGM o tych samych wymiarach i wyrównanym histogramie. Połówki są zaokrąglane w górę.',
   cases: [
@@ -54,6 +59,38 @@ export default defineCases({
       [0, 1, 1],
       [1, 1, 0],
     ]),
+    {
+      ...createCase(
+        'GIMP layout: a header comment and one pixel a line',
+        255,
+        COMMENTED_IMAGE,
+      ),
+      input: formatLines([
+        'P2',
+        '# Created by GIMP version 2.10.34 PNM plug-in',
+        '3 2',
+        '255',
+        ...COMMENTED_IMAGE.flat(),
+      ]),
+    },
+    {
+      ...createCase(
+        'comments between and adjacent to tokens',
+        255,
+        COMMENTED_IMAGE,
+      ),
+      input: formatLines([
+        'P2# format',
+        '# zdjęcie 7 # 8',
+        '#',
+        '3# szerokość',
+        ' 2 # wysokość',
+        '255',
+        '80 95 95 # 9',
+        '120 160 110',
+        '# koniec',
+      ]),
+    },
     createCase(
       'random image with a skewed histogram',
       255,

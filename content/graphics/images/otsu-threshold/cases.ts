@@ -1,6 +1,11 @@
 import {createRandom, defineCases, formatLines, type TestCase} from '@cases';
 
 const TIE_TOLERANCE = 1e-6;
+const COMMENTED_IMAGE = [
+  [35, 190, 210],
+  [180, 50, 20],
+];
+
 const random = createRandom(3);
 
 function sumSquaredDeviations(values: number[]): number {
@@ -42,7 +47,7 @@ function createCase(
 
 export default defineCases({
   input:
-    'Tekstowy plik PGM bez komentarzy. Po napisie `P2` stoją dodatnie wymiary (szerokość i wysokość), górna granica skali $M$ od 1 do 255 oraz kolejne wiersze pikseli.',
+    'Tekstowy plik PGM. Po napisie `P2` stoją dodatnie wymiary (szerokość i wysokość), górna granica skali $M$ od 1 do 255 oraz kolejne wiersze pikseli. Komentarze, od `#` do końca wiersza, są pomijane.',
   output:
     'Plik PGM z pikselami o jasnościach 0 i $M$. Wybrany próg jest zapisany w drugim wierszu jako komentarz.',
   cases: [
@@ -60,6 +65,38 @@ export default defineCases({
     createCase('pixel equal to the threshold', 255, [[40, 200, 200, 40, 200]]),
     createCase('tie between two partitions', 255, [[10], [20], [30]]),
     createCase('highest possible threshold', 255, [[255, 254, 255]]),
+    {
+      ...createCase(
+        'GIMP layout: a header comment and one pixel a line',
+        255,
+        COMMENTED_IMAGE,
+      ),
+      input: formatLines([
+        'P2',
+        '# Created by GIMP version 2.10.34 PNM plug-in',
+        '3 2',
+        '255',
+        ...COMMENTED_IMAGE.flat(),
+      ]),
+    },
+    {
+      ...createCase(
+        'comments between and adjacent to tokens',
+        255,
+        COMMENTED_IMAGE,
+      ),
+      input: formatLines([
+        'P2# format',
+        '# zdjęcie 7 # 8',
+        '#',
+        '3# szerokość',
+        ' 2 # wysokość',
+        '255',
+        '35 190 210 # 9',
+        '180 50 20',
+        '# koniec',
+      ]),
+    },
     createCase(
       'random bimodal image with a numerator beyond 64 bits',
       255,

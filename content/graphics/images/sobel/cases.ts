@@ -7,6 +7,11 @@ const HORIZONTAL_KERNEL = [
   [-1, 0, 1],
 ];
 
+const COMMENTED_IMAGE = [
+  [10, 10, 90],
+  [10, 60, 200],
+];
+
 const random = createRandom(5);
 
 function padEdges<Item>(items: Item[]): Item[] {
@@ -45,7 +50,7 @@ function createCase(name: string, image: number[][], maxValue = 255): TestCase {
 
 export default defineCases({
   input:
-    'Zdjęcie zapisane jako tekstowy PGM bez komentarzy: `P2`, dodatnie liczby $w$, $h$ i $M \\le 255$, a dalej $h$ wierszy po $w$ jasności.',
+    'Zdjęcie zapisane jako tekstowy PGM: `P2`, dodatnie liczby $w$, $h$ i $M \\le 255$, a dalej $h$ wierszy po $w$ jasności. Komentarze, od `#` do końca wiersza, są pomijane.',
   output:
     'Mapa krawędzi jako PGM z takim samym nagłówkiem. Im jaśniejszy piksel, tym silniejsza krawędź.',
   cases: [
@@ -73,6 +78,33 @@ export default defineCases({
       [0, 5, 0],
       [0, 0, 0],
     ]),
+    {
+      ...createCase(
+        'GIMP layout: a header comment and one pixel a line',
+        COMMENTED_IMAGE,
+      ),
+      input: formatLines([
+        'P2',
+        '# Created by GIMP version 2.10.34 PNM plug-in',
+        '3 2',
+        '255',
+        ...COMMENTED_IMAGE.flat(),
+      ]),
+    },
+    {
+      ...createCase('comments between and adjacent to tokens', COMMENTED_IMAGE),
+      input: formatLines([
+        'P2# format',
+        '# zdjęcie 7 # 8',
+        '#',
+        '3# szerokość',
+        ' 2 # wysokość',
+        '255',
+        '10 10 90 # 9',
+        '10 60 200',
+        '# koniec',
+      ]),
+    },
     createCase(
       'random image',
       random.array(50, () => random.integers(70, 0, 255)),

@@ -118,7 +118,7 @@ export default defineExample({
   legend: {
     danger: 'brak strony',
     success: 'trafienie',
-    warning: 'druga szansa',
+    warning: 'druga szansa (zegar)',
   },
   programs: {
     parseInput(text) {

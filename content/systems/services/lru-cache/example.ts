@@ -108,7 +108,7 @@ export default defineExample({
     '    wpisz x, przenieś T[k], zwróć',
     '  jeżeli T ma c kluczy to',
     '    usuń ostatni węzeł z listy i z T',
-    '  T[k] ← nowy węzeł (k, x) na początku',
+    '  T[k] ← nowy pierwszy węzeł (k, x)',
   ],
   *run({capacity, history}): Steps<State> {
     const counters = {Trafienia: 0, Chybienia: 0, Usunięte: 0};

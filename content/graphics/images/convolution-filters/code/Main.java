@@ -1,5 +1,5 @@
 // Filtr splotowy: zastępuje każdy piksel ważoną sumą jego otoczenia.
-// Wejście: obraz PGM (P2) bez komentarzy, nieparzyste k i maska k na k.
+// Wejście: obraz PGM (P2), nieparzyste k i maska k na k.
 // Wyjście: przefiltrowany obraz PGM.
 import java.util.Arrays;
 import java.util.Scanner;
@@ -52,6 +52,8 @@ public class Main {
 
     public static void main(String[] args) {
         Scanner scanner = new Scanner(System.in);
+        // Komentarz w pliku PGM trwa od znaku # do końca wiersza.
+        scanner.useDelimiter("(\\s+|#.*)+");
         scanner.next("P2");
         int width = scanner.nextInt();
         int height = scanner.nextInt();

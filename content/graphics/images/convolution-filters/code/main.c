@@ -1,5 +1,5 @@
 // Filtr splotowy: zastępuje każdy piksel ważoną sumą jego otoczenia.
-// Wejście: obraz PGM (P2) bez komentarzy, nieparzyste k i maska k na k.
+// Wejście: obraz PGM (P2), nieparzyste k i maska k na k.
 // Wyjście: przefiltrowany obraz PGM.
 #include <stdbool.h>
 #include <stdio.h>
@@ -54,13 +54,34 @@ void convolve_image(Matrix image, Matrix kernel, int max_value, int result[]) {
     }
 }
 
+// Komentarz w pliku PGM trwa od znaku # do końca wiersza.
+static bool read_number(int *number) {
+    while (scanf("%d", number) != 1) {
+        int character = getchar();
+        if (character != '#') {
+            return false;
+        }
+        while (character != '\n' && character != EOF) {
+            character = getchar();
+        }
+    }
+    return true;
+}
+
+static bool read_header(int *width, int *height, int *max_value) {
+    if (getchar() != 'P' || getchar() != '2') {
+        return false;
+    }
+    return read_number(width) && read_number(height) && read_number(max_value);
+}
+
 static bool read_matrix(Matrix *matrix, int width, int height) {
     *matrix = (Matrix){width, height, calloc(width * height, sizeof(int))};
     if (matrix->values == NULL) {
         return false;
     }
     for (int i = 0; i < width * height; i++) {
-        if (scanf("%d", &matrix->values[i]) != 1) {
+        if (!read_number(&matrix->values[i])) {
             return false;
         }
     }
@@ -69,14 +90,14 @@ static bool read_matrix(Matrix *matrix, int width, int height) {
 
 int main(void) {
     int width, height, max_value, k;
-    if (scanf("P2 %d %d %d", &width, &height, &max_value) != 3) {
+    if (!read_header(&width, &height, &max_value)) {
         return EXIT_FAILURE;
     }
     Matrix image = {0};
     Matrix kernel = {0};
     int *result = calloc(width * height, sizeof *result);
     bool is_loaded = result != NULL && read_matrix(&image, width, height) &&
-                     scanf("%d", &k) == 1 && read_matrix(&kernel, k, k);
+                     read_number(&k) && read_matrix(&kernel, k, k);
     if (is_loaded) {
         convolve_image(image, kernel, max_value, result);
         printf("P2\n%d %d\n%d\n", width, height, max_value);

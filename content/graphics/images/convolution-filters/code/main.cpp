@@ -1,5 +1,5 @@
 // Filtr splotowy: zastępuje każdy piksel ważoną sumą jego otoczenia.
-// Wejście: obraz PGM (P2) bez komentarzy, nieparzyste k i maska k na k.
+// Wejście: obraz PGM (P2), nieparzyste k i maska k na k.
 // Wyjście: przefiltrowany obraz PGM.
 #include <algorithm>
 #include <iostream>
@@ -50,22 +50,34 @@ Matrix convolve_image(const Matrix& image, const Matrix& kernel,
     return result;
 }
 
+// Komentarz w pliku PGM trwa od znaku # do końca wiersza.
+int read_number() {
+    while (std::cin >> std::ws && std::cin.peek() == '#') {
+        std::string comment;
+        std::getline(std::cin, comment);
+    }
+    int number = 0;
+    std::cin >> number;
+    return number;
+}
+
 Matrix read_matrix(int width, int height) {
     Matrix matrix(height, std::vector<int>(width));
     for (auto& row : matrix) {
         for (int& value : row) {
-            std::cin >> value;
+            value = read_number();
         }
     }
     return matrix;
 }
 
 int main() {
-    std::string signature;
-    int width = 0, height = 0, max_value = 0, k = 0;
-    std::cin >> signature >> width >> height >> max_value;
+    std::cin.ignore(2); // Pomijamy napis P2.
+    const int width = read_number();
+    const int height = read_number();
+    const int max_value = read_number();
     const Matrix image = read_matrix(width, height);
-    std::cin >> k;
+    const int k = read_number();
     const Matrix kernel = read_matrix(k, k);
     std::cout << "P2\n" << width << ' ' << height << '\n' << max_value << '\n';
     for (const auto& row : convolve_image(image, kernel, max_value)) {

@@ -1,8 +1,9 @@
 // Filtr splotowy: zastępuje każdy piksel ważoną sumą jego otoczenia.
-// Wejście: obraz PGM (P2) bez komentarzy, nieparzyste k i maska k na k.
+// Wejście: obraz PGM (P2), nieparzyste k i maska k na k.
 // Wyjście: przefiltrowany obraz PGM.
 using System;
 using System.Linq;
+using System.Text.RegularExpressions;
 
 static class Program
 {
@@ -48,7 +49,9 @@ static class Program
 
     static void Main()
     {
-        var tokens = Console.In.ReadToEnd().Split().Where(token => token != "");
+        // Komentarz w pliku PGM trwa od znaku # do końca wiersza.
+        string input = Regex.Replace(Console.In.ReadToEnd(), "#.*", "");
+        var tokens = input.Split().Where(token => token != "");
         int[] numbers = tokens.Skip(1).Select(int.Parse).ToArray();
         var (width, height, maxValue) = (numbers[0], numbers[1], numbers[2]);
         int imageEnd = 3 + width * height;

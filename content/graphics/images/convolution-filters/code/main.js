@@ -1,5 +1,5 @@
 // Filtr splotowy: zastępuje każdy piksel ważoną sumą jego otoczenia.
-// Wejście: obraz PGM (P2) bez komentarzy, nieparzyste k i maska k na k.
+// Wejście: obraz PGM (P2), nieparzyste k i maska k na k.
 // Wyjście: przefiltrowany obraz PGM.
 'use strict';
 
@@ -39,7 +39,9 @@ function convolveImage(image, kernel, maxValue) {
 }
 
 function main() {
-  const tokens = fs.readFileSync(0, 'utf8').split(/\s+/).slice(1).values();
+  // Komentarz w pliku PGM trwa od znaku # do końca wiersza.
+  const input = fs.readFileSync(0, 'utf8').replace(/#.*/g, '');
+  const tokens = input.split(/\s+/).slice(1).values();
   const readNumber = () => Number(tokens.next().value);
   const readRow = length => Array.from({length}, readNumber);
   const [width, height, maxValue] = readRow(3);

@@ -1,12 +1,12 @@
 // Filtr splotowy: zastępuje każdy piksel ważoną sumą jego otoczenia.
-// Wejście: obraz PGM (P2) bez komentarzy, nieparzyste k i maska k na k.
+// Wejście: obraz PGM (P2), nieparzyste k i maska k na k.
 // Wyjście: przefiltrowany obraz PGM.
 program Main;
 
 {$mode objfpc}{$H+}
 
 uses
-  Math;
+  Math, SysUtils;
 
 type
   TMatrix = array of array of Integer;
@@ -56,6 +56,26 @@ begin
     end;
 end;
 
+function ReadToken: string;
+const
+  Separators = [#9..#13, ' ', '#'];
+var
+  Character: Char;
+begin
+  Result := '';
+  while not Eof do
+  begin
+    Read(Character);
+    // Komentarz w pliku PGM trwa od znaku # do końca wiersza.
+    if Character = '#' then
+      ReadLn;
+    if not (Character in Separators) then
+      Result := Result + Character
+    else if Result <> '' then
+      Exit;
+  end;
+end;
+
 function ReadMatrix(Width, Height: Integer): TMatrix;
 var
   Y, X: Integer;
@@ -64,17 +84,20 @@ begin
   SetLength(Result, Height, Width);
   for Y := 0 to Height - 1 do
     for X := 0 to Width - 1 do
-      Read(Result[Y, X]);
+      Result[Y, X] := StrToInt(ReadToken);
 end;
 
 var
-  Signature: string[2];
+  Signature: string;
   Image, Kernel, Filtered: TMatrix;
   Width, Height, MaxValue, K, Y, X: Integer;
 begin
-  Read(Signature, Width, Height, MaxValue);
+  Signature := ReadToken;
+  Width := StrToInt(ReadToken);
+  Height := StrToInt(ReadToken);
+  MaxValue := StrToInt(ReadToken);
   Image := ReadMatrix(Width, Height);
-  Read(K);
+  K := StrToInt(ReadToken);
   Kernel := ReadMatrix(K, K);
   Filtered := ConvolveImage(Image, Kernel, MaxValue);
   WriteLn(Signature);

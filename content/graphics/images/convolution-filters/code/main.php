@@ -1,6 +1,6 @@
 <?php
 // Filtr splotowy: zastępuje każdy piksel ważoną sumą jego otoczenia.
-// Wejście: obraz PGM (P2) bez komentarzy, nieparzyste k i maska k na k.
+// Wejście: obraz PGM (P2), nieparzyste k i maska k na k.
 // Wyjście: przefiltrowany obraz PGM.
 declare(strict_types=1);
 
@@ -46,7 +46,9 @@ function convolveImage(array $image, array $kernel, int $maxValue): array
 
 function main(): void
 {
-    $tokens = preg_split('/\s+/', trim(stream_get_contents(STDIN)));
+    // Komentarz w pliku PGM trwa od znaku # do końca wiersza.
+    $input = preg_replace('/#.*/', '', stream_get_contents(STDIN));
+    $tokens = preg_split('/\s+/', trim($input));
     $numbers = array_map('intval', array_slice($tokens, 1));
     [$width, $height, $maxValue] = array_splice($numbers, 0, 3);
     $image = array_chunk(array_splice($numbers, 0, $width * $height), $width);

@@ -1,6 +1,7 @@
 # Filtr splotowy: zastępuje każdy piksel ważoną sumą jego otoczenia.
-# Wejście: obraz PGM (P2) bez komentarzy, nieparzyste k i maska k na k.
+# Wejście: obraz PGM (P2), nieparzyste k i maska k na k.
 # Wyjście: przefiltrowany obraz PGM.
+import re
 import sys
 from itertools import islice
 
@@ -36,7 +37,8 @@ def convolve_image(image: Matrix, kernel: Matrix, max_value: int) -> Matrix:
 
 
 def main() -> None:
-    _signature, *tokens = sys.stdin.read().split()
+    # Komentarz w pliku PGM trwa od znaku # do końca wiersza.
+    _signature, *tokens = re.sub(r"#.*", "", sys.stdin.read()).split()
     numbers = map(int, tokens)
     width, height, max_value = islice(numbers, 3)
     image = [list(islice(numbers, width)) for _ in range(height)]

@@ -1,5 +1,5 @@
 # Filtr splotowy: zastępuje każdy piksel ważoną sumą jego otoczenia.
-# Wejście: obraz PGM (P2) bez komentarzy, nieparzyste k i maska k na k.
+# Wejście: obraz PGM (P2), nieparzyste k i maska k na k.
 # Wyjście: przefiltrowany obraz PGM.
 
 def compute_weighted_sum(image, kernel, y, x)
@@ -27,7 +27,9 @@ def convolve_image(image, kernel, max_value)
 end
 
 def main
-  width, height, max_value, *numbers = $stdin.read.split.drop(1).map(&:to_i)
+  # Komentarz w pliku PGM trwa od znaku # do końca wiersza.
+  tokens = $stdin.binmode.read.gsub(/#.*/, '').split
+  width, height, max_value, *numbers = tokens.drop(1).map(&:to_i)
   image = Array.new(height) { numbers.shift(width) }
   k = numbers.shift
   kernel = Array.new(k) { numbers.shift(k) }

@@ -1,11 +1,12 @@
 ' Filtr splotowy: zastępuje każdy piksel ważoną sumą jego otoczenia.
-' Wejście: obraz PGM (P2) bez komentarzy, nieparzyste k i maska k na k.
+' Wejście: obraz PGM (P2), nieparzyste k i maska k na k.
 ' Wyjście: przefiltrowany obraz PGM.
 Option Strict On
 Option Infer On
 
 Imports System
 Imports System.Linq
+Imports System.Text.RegularExpressions
 
 Module Program
     ' Poza obrazem powielamy najbliższy piksel z brzegu.
@@ -48,7 +49,9 @@ Module Program
     End Function
 
     Sub Main()
-        Dim tokens As String() = Console.In.ReadToEnd().Split(
+        ' Komentarz w pliku PGM trwa od znaku # do końca wiersza.
+        Dim input As String = Regex.Replace(Console.In.ReadToEnd(), "#.*", "")
+        Dim tokens As String() = input.Split(
             Array.Empty(Of Char)(), StringSplitOptions.RemoveEmptyEntries)
         Dim numbers As Integer() =
             tokens.Skip(1).Select(Function(text) Integer.Parse(text)).ToArray()

@@ -1,5 +1,5 @@
 // Algorytm Floyda-Steinberga: oddaje szarości czarnymi i białymi pikselami.
-// Wejście: obraz w tekstowym formacie PGM (P2), bez komentarzy.
+// Wejście: obraz w tekstowym formacie PGM (P2).
 // Wyjście: czarno-biały obraz PGM po rozproszeniu błędu.
 import java.util.Arrays;
 import java.util.Scanner;
@@ -28,6 +28,8 @@ public class Main {
 
     public static void main(String[] args) {
         Scanner scanner = new Scanner(System.in);
+        // Komentarz w pliku PGM trwa od znaku # do końca wiersza.
+        scanner.useDelimiter("(\\s+|#.*)+");
         scanner.next("P2");
         int width = scanner.nextInt();
         int height = scanner.nextInt();

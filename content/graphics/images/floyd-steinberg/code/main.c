@@ -1,5 +1,5 @@
 // Algorytm Floyda-Steinberga: oddaje szarości czarnymi i białymi pikselami.
-// Wejście: obraz w tekstowym formacie PGM (P2), bez komentarzy.
+// Wejście: obraz w tekstowym formacie PGM (P2).
 // Wyjście: czarno-biały obraz PGM po rozproszeniu błędu.
 #include <stdbool.h>
 #include <stdio.h>
@@ -37,9 +37,30 @@ bool apply_floyd_steinberg(int pixels[], int width, int height, int max_value) {
     return true;
 }
 
+// Komentarz w pliku PGM trwa od znaku # do końca wiersza.
+static bool read_number(int *number) {
+    while (scanf("%d", number) != 1) {
+        int character = getchar();
+        if (character != '#') {
+            return false;
+        }
+        while (character != '\n' && character != EOF) {
+            character = getchar();
+        }
+    }
+    return true;
+}
+
+static bool read_header(int *width, int *height, int *max_value) {
+    if (getchar() != 'P' || getchar() != '2') {
+        return false;
+    }
+    return read_number(width) && read_number(height) && read_number(max_value);
+}
+
 static bool read_pixels(int pixels[], int n) {
     for (int i = 0; i < n; i++) {
-        if (scanf("%d", &pixels[i]) != 1) {
+        if (!read_number(&pixels[i])) {
             return false;
         }
     }
@@ -48,7 +69,7 @@ static bool read_pixels(int pixels[], int n) {
 
 int main(void) {
     int width, height, max_value;
-    if (scanf("P2 %d %d %d", &width, &height, &max_value) != 3) {
+    if (!read_header(&width, &height, &max_value)) {
         return EXIT_FAILURE;
     }
     int n = width * height;

@@ -1,5 +1,5 @@
 // Algorytm Floyda-Steinberga: oddaje szarości czarnymi i białymi pikselami.
-// Wejście: obraz w tekstowym formacie PGM (P2), bez komentarzy.
+// Wejście: obraz w tekstowym formacie PGM (P2).
 // Wyjście: czarno-biały obraz PGM po rozproszeniu błędu.
 #include <iostream>
 #include <string>
@@ -29,14 +29,26 @@ void apply_floyd_steinberg(Image& image, int max_value) {
     }
 }
 
+// Komentarz w pliku PGM trwa od znaku # do końca wiersza.
+int read_number() {
+    while (std::cin >> std::ws && std::cin.peek() == '#') {
+        std::string comment;
+        std::getline(std::cin, comment);
+    }
+    int number = 0;
+    std::cin >> number;
+    return number;
+}
+
 int main() {
-    std::string signature;
-    int width = 0, height = 0, max_value = 0;
-    std::cin >> signature >> width >> height >> max_value;
+    std::cin.ignore(2); // Pomijamy napis P2.
+    const int width = read_number();
+    const int height = read_number();
+    const int max_value = read_number();
     Image image(height, std::vector<int>(width));
     for (auto& row : image) {
         for (int& value : row) {
-            std::cin >> value;
+            value = read_number();
         }
     }
     apply_floyd_steinberg(image, max_value);

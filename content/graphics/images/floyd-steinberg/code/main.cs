@@ -1,8 +1,9 @@
 // Algorytm Floyda-Steinberga: oddaje szarości czarnymi i białymi pikselami.
-// Wejście: obraz w tekstowym formacie PGM (P2), bez komentarzy.
+// Wejście: obraz w tekstowym formacie PGM (P2).
 // Wyjście: czarno-biały obraz PGM po rozproszeniu błędu.
 using System;
 using System.Linq;
+using System.Text.RegularExpressions;
 
 static class Program
 {
@@ -32,7 +33,9 @@ static class Program
 
     static void Main()
     {
-        var tokens = Console.In.ReadToEnd().Split().Where(token => token != "");
+        // Komentarz w pliku PGM trwa od znaku # do końca wiersza.
+        string input = Regex.Replace(Console.In.ReadToEnd(), "#.*", "");
+        var tokens = input.Split().Where(token => token != "");
         int[] numbers = tokens.Skip(1).Select(int.Parse).ToArray();
         var (width, height, maxValue) = (numbers[0], numbers[1], numbers[2]);
         int[][] image = numbers.Skip(3).Chunk(width).ToArray();

@@ -1,5 +1,5 @@
 // Algorytm Floyda-Steinberga: oddaje szarości czarnymi i białymi pikselami.
-// Wejście: obraz w tekstowym formacie PGM (P2), bez komentarzy.
+// Wejście: obraz w tekstowym formacie PGM (P2).
 // Wyjście: czarno-biały obraz PGM po rozproszeniu błędu.
 'use strict';
 
@@ -27,7 +27,9 @@ function applyFloydSteinberg(image, maxValue) {
 }
 
 function main() {
-  const tokens = fs.readFileSync(0, 'utf8').trim().split(/\s+/);
+  // Komentarz w pliku PGM trwa od znaku # do końca wiersza.
+  const input = fs.readFileSync(0, 'utf8').replace(/#.*/g, '');
+  const tokens = input.trim().split(/\s+/);
   const [width, height, maxValue, ...pixels] = tokens.slice(1).map(Number);
   const image = Array.from({length: height}, (_, y) =>
     pixels.slice(y * width, (y + 1) * width),

@@ -1,9 +1,12 @@
 // Algorytm Floyda-Steinberga: oddaje szarości czarnymi i białymi pikselami.
-// Wejście: obraz w tekstowym formacie PGM (P2), bez komentarzy.
+// Wejście: obraz w tekstowym formacie PGM (P2).
 // Wyjście: czarno-biały obraz PGM po rozproszeniu błędu.
 program Main;
 
 {$mode objfpc}{$H+}
+
+uses
+  SysUtils;
 
 type
   TImage = array of array of Integer;
@@ -42,16 +45,39 @@ begin
   end;
 end;
 
+function ReadToken: string;
+const
+  Separators = [#9..#13, ' ', '#'];
 var
-  Signature: string[2];
+  Character: Char;
+begin
+  Result := '';
+  while not Eof do
+  begin
+    Read(Character);
+    // Komentarz w pliku PGM trwa od znaku # do końca wiersza.
+    if Character = '#' then
+      ReadLn;
+    if not (Character in Separators) then
+      Result := Result + Character
+    else if Result <> '' then
+      Exit;
+  end;
+end;
+
+var
+  Signature: string;
   Image: TImage;
   Width, Height, MaxValue, Y, X: Integer;
 begin
-  Read(Signature, Width, Height, MaxValue);
+  Signature := ReadToken;
+  Width := StrToInt(ReadToken);
+  Height := StrToInt(ReadToken);
+  MaxValue := StrToInt(ReadToken);
   SetLength(Image, Height, Width);
   for Y := 0 to Height - 1 do
     for X := 0 to Width - 1 do
-      Read(Image[Y, X]);
+      Image[Y, X] := StrToInt(ReadToken);
   ApplyFloydSteinberg(Image, MaxValue);
   WriteLn(Signature);
   WriteLn(Width, ' ', Height);

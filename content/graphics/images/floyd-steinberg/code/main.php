@@ -1,6 +1,6 @@
 <?php
 // Algorytm Floyda-Steinberga: oddaje szarości czarnymi i białymi pikselami.
-// Wejście: obraz w tekstowym formacie PGM (P2), bez komentarzy.
+// Wejście: obraz w tekstowym formacie PGM (P2).
 // Wyjście: czarno-biały obraz PGM po rozproszeniu błędu.
 declare(strict_types=1);
 
@@ -28,7 +28,9 @@ function applyFloydSteinberg(array &$image, int $maxValue): void
 
 function main(): void
 {
-    $tokens = preg_split('/\s+/', trim(stream_get_contents(STDIN)));
+    // Komentarz w pliku PGM trwa od znaku # do końca wiersza.
+    $input = preg_replace('/#.*/', '', stream_get_contents(STDIN));
+    $tokens = preg_split('/\s+/', trim($input));
     $numbers = array_map('intval', array_slice($tokens, 1));
     [$width, $height, $maxValue] = $numbers;
     $image = array_chunk(array_slice($numbers, 3), $width);

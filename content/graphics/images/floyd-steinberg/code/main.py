@@ -1,6 +1,7 @@
 # Algorytm Floyda-Steinberga: oddaje szarości czarnymi i białymi pikselami.
-# Wejście: obraz w tekstowym formacie PGM (P2), bez komentarzy.
+# Wejście: obraz w tekstowym formacie PGM (P2).
 # Wyjście: czarno-biały obraz PGM po rozproszeniu błędu.
+import re
 import sys
 
 
@@ -24,7 +25,8 @@ def apply_floyd_steinberg(image: list[list[int]], max_value: int) -> None:
 
 
 def main() -> None:
-    _signature, *tokens = sys.stdin.read().split()
+    # Komentarz w pliku PGM trwa od znaku # do końca wiersza.
+    _signature, *tokens = re.sub(r"#.*", "", sys.stdin.read()).split()
     width, height, max_value, *pixels = map(int, tokens)
     image = [pixels[y * width : (y + 1) * width] for y in range(height)]
     apply_floyd_steinberg(image, max_value)

@@ -1,5 +1,5 @@
 # Algorytm Floyda-Steinberga: oddaje szarości czarnymi i białymi pikselami.
-# Wejście: obraz w tekstowym formacie PGM (P2), bez komentarzy.
+# Wejście: obraz w tekstowym formacie PGM (P2).
 # Wyjście: czarno-biały obraz PGM po rozproszeniu błędu.
 
 # Zmienia obraz w miejscu.
@@ -24,7 +24,9 @@ def apply_floyd_steinberg!(image, max_value)
 end
 
 def main
-  width, height, max_value, *pixels = $stdin.read.split.drop(1).map(&:to_i)
+  # Komentarz w pliku PGM trwa od znaku # do końca wiersza.
+  tokens = $stdin.binmode.read.gsub(/#.*/, '').split
+  width, height, max_value, *pixels = tokens.drop(1).map(&:to_i)
   image = pixels.each_slice(width).to_a
   apply_floyd_steinberg!(image, max_value)
   puts 'P2', "#{width} #{height}", max_value

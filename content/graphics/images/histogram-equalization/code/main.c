@@ -1,6 +1,7 @@
 // Wyrównywanie histogramu: rozkłada jasności pikseli na całą skalę.
-// Wejście: obraz w tekstowym formacie PGM (P2), bez komentarzy.
+// Wejście: obraz w tekstowym formacie PGM (P2).
 // Wyjście: obraz PGM o wyrównanym histogramie.
+#include <stdbool.h>
 #include <stdio.h>
 #include <stdlib.h>
 
@@ -33,9 +34,30 @@ void equalize_histogram(unsigned char pixels[], int n, int max_value) {
     }
 }
 
+// Komentarz w pliku PGM trwa od znaku # do końca wiersza.
+static bool read_number(int *number) {
+    while (scanf("%d", number) != 1) {
+        int character = getchar();
+        if (character != '#') {
+            return false;
+        }
+        while (character != '\n' && character != EOF) {
+            character = getchar();
+        }
+    }
+    return true;
+}
+
+static bool read_header(int *width, int *height, int *max_value) {
+    if (getchar() != 'P' || getchar() != '2') {
+        return false;
+    }
+    return read_number(width) && read_number(height) && read_number(max_value);
+}
+
 int main(void) {
     int width, height, max_value;
-    if (scanf("P2 %d %d %d", &width, &height, &max_value) != 3) {
+    if (!read_header(&width, &height, &max_value)) {
         return EXIT_FAILURE;
     }
     int n = width * height;
@@ -44,10 +66,12 @@ int main(void) {
         return EXIT_FAILURE;
     }
     for (int i = 0; i < n; i++) {
-        if (scanf("%hhu", &pixels[i]) != 1) {
+        int value;
+        if (!read_number(&value)) {
             free(pixels);
             return EXIT_FAILURE;
         }
+        pixels[i] = value;
     }
     equalize_histogram(pixels, n, max_value);
     printf("P2\n%d %d\n%d\n", width, height, max_value);

@@ -1,5 +1,5 @@
 // Wyrównywanie histogramu: rozkłada jasności pikseli na całą skalę.
-// Wejście: obraz w tekstowym formacie PGM (P2), bez komentarzy.
+// Wejście: obraz w tekstowym formacie PGM (P2).
 // Wyjście: obraz PGM o wyrównanym histogramie.
 #include <algorithm>
 #include <iostream>
@@ -30,13 +30,25 @@ void equalize_histogram(std::vector<int>& pixels, int max_value) {
     }
 }
 
+// Komentarz w pliku PGM trwa od znaku # do końca wiersza.
+int read_number() {
+    while (std::cin >> std::ws && std::cin.peek() == '#') {
+        std::string comment;
+        std::getline(std::cin, comment);
+    }
+    int number = 0;
+    std::cin >> number;
+    return number;
+}
+
 int main() {
-    std::string signature;
-    int width = 0, height = 0, max_value = 0;
-    std::cin >> signature >> width >> height >> max_value;
+    std::cin.ignore(2); // Pomijamy napis P2.
+    const int width = read_number();
+    const int height = read_number();
+    const int max_value = read_number();
     std::vector<int> pixels(width * height);
     for (int& value : pixels) {
-        std::cin >> value;
+        value = read_number();
     }
     equalize_histogram(pixels, max_value);
     std::cout << "P2\n" << width << ' ' << height << '\n' << max_value << '\n';

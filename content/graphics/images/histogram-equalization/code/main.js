@@ -1,5 +1,5 @@
 // Wyrównywanie histogramu: rozkłada jasności pikseli na całą skalę.
-// Wejście: obraz w tekstowym formacie PGM (P2), bez komentarzy.
+// Wejście: obraz w tekstowym formacie PGM (P2).
 // Wyjście: obraz PGM o wyrównanym histogramie.
 'use strict';
 
@@ -27,7 +27,9 @@ function equalizeHistogram(pixels, maxValue) {
 }
 
 function main() {
-  const tokens = fs.readFileSync(0, 'utf8').trim().split(/\s+/);
+  // Komentarz w pliku PGM trwa od znaku # do końca wiersza.
+  const input = fs.readFileSync(0, 'utf8').replace(/#.*/g, '');
+  const tokens = input.trim().split(/\s+/);
   const [width, height, maxValue, ...pixels] = tokens.slice(1).map(Number);
   const equalized = equalizeHistogram(pixels, maxValue);
   console.log(`P2\n${width} ${height}\n${maxValue}`);

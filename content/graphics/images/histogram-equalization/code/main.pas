@@ -1,9 +1,12 @@
 // Wyrównywanie histogramu: rozkłada jasności pikseli na całą skalę.
-// Wejście: obraz w tekstowym formacie PGM (P2), bez komentarzy.
+// Wejście: obraz w tekstowym formacie PGM (P2).
 // Wyjście: obraz PGM o wyrównanym histogramie.
 program Main;
 
 {$mode objfpc}{$H+}
+
+uses
+  SysUtils;
 
 type
   THistogram = array[Byte] of Integer;
@@ -38,15 +41,38 @@ begin
     Pixels[I] := Table[Pixels[I]];
 end;
 
+function ReadToken: string;
+const
+  Separators = [#9..#13, ' ', '#'];
 var
-  Signature: string[2];
+  Character: Char;
+begin
+  Result := '';
+  while not Eof do
+  begin
+    Read(Character);
+    // Komentarz w pliku PGM trwa od znaku # do końca wiersza.
+    if Character = '#' then
+      ReadLn;
+    if not (Character in Separators) then
+      Result := Result + Character
+    else if Result <> '' then
+      Exit;
+  end;
+end;
+
+var
+  Signature: string;
   Pixels: array of Byte;
   Width, Height, MaxValue, I: Integer;
 begin
-  Read(Signature, Width, Height, MaxValue);
+  Signature := ReadToken;
+  Width := StrToInt(ReadToken);
+  Height := StrToInt(ReadToken);
+  MaxValue := StrToInt(ReadToken);
   SetLength(Pixels, Width * Height);
   for I := 0 to High(Pixels) do
-    Read(Pixels[I]);
+    Pixels[I] := StrToInt(ReadToken);
   EqualizeHistogram(Pixels, MaxValue);
   WriteLn(Signature);
   WriteLn(Width, ' ', Height);

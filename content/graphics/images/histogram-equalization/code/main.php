@@ -1,6 +1,6 @@
 <?php
 // Wyrównywanie histogramu: rozkłada jasności pikseli na całą skalę.
-// Wejście: obraz w tekstowym formacie PGM (P2), bez komentarzy.
+// Wejście: obraz w tekstowym formacie PGM (P2).
 // Wyjście: obraz PGM o wyrównanym histogramie.
 declare(strict_types=1);
 
@@ -29,7 +29,9 @@ function equalizeHistogram(array $pixels, int $maxValue): array
 
 function main(): void
 {
-    $tokens = preg_split('/\s+/', trim(stream_get_contents(STDIN)));
+    // Komentarz w pliku PGM trwa od znaku # do końca wiersza.
+    $input = preg_replace('/#.*/', '', stream_get_contents(STDIN));
+    $tokens = preg_split('/\s+/', trim($input));
     $numbers = array_map('intval', array_slice($tokens, 1));
     [$width, $height, $maxValue] = $numbers;
     $equalized = equalizeHistogram(array_slice($numbers, 3), $maxValue);

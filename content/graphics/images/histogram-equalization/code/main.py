@@ -1,6 +1,7 @@
 # Wyrównywanie histogramu: rozkłada jasności pikseli na całą skalę.
-# Wejście: obraz w tekstowym formacie PGM (P2), bez komentarzy.
+# Wejście: obraz w tekstowym formacie PGM (P2).
 # Wyjście: obraz PGM o wyrównanym histogramie.
+import re
 import sys
 from collections import Counter
 
@@ -22,7 +23,8 @@ def equalize_histogram(pixels: list[int], max_value: int) -> list[int]:
 
 
 def main() -> None:
-    _signature, *tokens = sys.stdin.read().split()
+    # Komentarz w pliku PGM trwa od znaku # do końca wiersza.
+    _signature, *tokens = re.sub(r"#.*", "", sys.stdin.read()).split()
     width, height, max_value, *pixels = map(int, tokens)
     equalized = equalize_histogram(pixels, max_value)
     print(f"P2\n{width} {height}\n{max_value}")

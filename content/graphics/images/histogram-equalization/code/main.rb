@@ -1,5 +1,5 @@
 # Wyrównywanie histogramu: rozkłada jasności pikseli na całą skalę.
-# Wejście: obraz w tekstowym formacie PGM (P2), bez komentarzy.
+# Wejście: obraz w tekstowym formacie PGM (P2).
 # Wyjście: obraz PGM o wyrównanym histogramie.
 
 def equalize_histogram(pixels, max_value)
@@ -20,7 +20,9 @@ def equalize_histogram(pixels, max_value)
 end
 
 def main
-  width, height, max_value, *pixels = $stdin.read.split.drop(1).map(&:to_i)
+  # Komentarz w pliku PGM trwa od znaku # do końca wiersza.
+  tokens = $stdin.binmode.read.gsub(/#.*/, '').split
+  width, height, max_value, *pixels = tokens.drop(1).map(&:to_i)
   equalized = equalize_histogram(pixels, max_value)
   puts 'P2', "#{width} #{height}", max_value
   equalized.each_slice(width) { |row| puts row.join(' ') }

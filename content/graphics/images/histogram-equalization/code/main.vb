@@ -1,11 +1,12 @@
 ' Wyrównywanie histogramu: rozkłada jasności pikseli na całą skalę.
-' Wejście: obraz w tekstowym formacie PGM (P2), bez komentarzy.
+' Wejście: obraz w tekstowym formacie PGM (P2).
 ' Wyjście: obraz PGM o wyrównanym histogramie.
 Option Strict On
 Option Infer On
 
 Imports System
 Imports System.Linq
+Imports System.Text.RegularExpressions
 
 Module Program
     Function EqualizeHistogram(
@@ -31,7 +32,9 @@ Module Program
     End Function
 
     Sub Main()
-        Dim tokens As String() = Console.In.ReadToEnd().Split(
+        ' Komentarz w pliku PGM trwa od znaku # do końca wiersza.
+        Dim input As String = Regex.Replace(Console.In.ReadToEnd(), "#.*", "")
+        Dim tokens As String() = input.Split(
             Array.Empty(Of Char)(), StringSplitOptions.RemoveEmptyEntries)
         Dim width As Integer = Integer.Parse(tokens(1))
         Dim height As Integer = Integer.Parse(tokens(2))

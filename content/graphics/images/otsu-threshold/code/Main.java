@@ -1,5 +1,5 @@
 // Metoda Otsu: dobiera próg i zamienia obraz na czarno-biały.
-// Wejście: obraz w tekstowym formacie PGM (P2), bez komentarzy.
+// Wejście: obraz w tekstowym formacie PGM (P2).
 // Wyjście: czarno-biały obraz PGM z progiem t w komentarzu.
 import java.util.Arrays;
 import java.util.Scanner;
@@ -38,6 +38,8 @@ public class Main {
 
     public static void main(String[] args) {
         Scanner scanner = new Scanner(System.in);
+        // Komentarz w pliku PGM trwa od znaku # do końca wiersza.
+        scanner.useDelimiter("(\\s+|#.*)+");
         scanner.next("P2");
         int width = scanner.nextInt();
         int height = scanner.nextInt();

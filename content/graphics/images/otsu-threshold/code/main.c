@@ -1,6 +1,7 @@
 // Metoda Otsu: dobiera próg i zamienia obraz na czarno-biały.
-// Wejście: obraz w tekstowym formacie PGM (P2), bez komentarzy.
+// Wejście: obraz w tekstowym formacie PGM (P2).
 // Wyjście: czarno-biały obraz PGM z progiem t w komentarzu.
+#include <stdbool.h>
 #include <stdio.h>
 #include <stdlib.h>
 
@@ -37,9 +38,30 @@ int find_otsu_threshold(const unsigned char pixels[], int n) {
     return threshold;
 }
 
+// Komentarz w pliku PGM trwa od znaku # do końca wiersza.
+static bool read_number(int *number) {
+    while (scanf("%d", number) != 1) {
+        int character = getchar();
+        if (character != '#') {
+            return false;
+        }
+        while (character != '\n' && character != EOF) {
+            character = getchar();
+        }
+    }
+    return true;
+}
+
+static bool read_header(int *width, int *height, int *max_value) {
+    if (getchar() != 'P' || getchar() != '2') {
+        return false;
+    }
+    return read_number(width) && read_number(height) && read_number(max_value);
+}
+
 int main(void) {
     int width, height, max_value;
-    if (scanf("P2 %d %d %d", &width, &height, &max_value) != 3) {
+    if (!read_header(&width, &height, &max_value)) {
         return EXIT_FAILURE;
     }
     int n = width * height;
@@ -48,10 +70,12 @@ int main(void) {
         return EXIT_FAILURE;
     }
     for (int i = 0; i < n; i++) {
-        if (scanf("%hhu", &pixels[i]) != 1) {
+        int value;
+        if (!read_number(&value)) {
             free(pixels);
             return EXIT_FAILURE;
         }
+        pixels[i] = value;
     }
     int threshold = find_otsu_threshold(pixels, n);
     printf("P2\n# t = %d\n%d %d\n%d\n", threshold, width, height, max_value);

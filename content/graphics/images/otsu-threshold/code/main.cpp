@@ -1,5 +1,5 @@
 // Metoda Otsu: dobiera próg i zamienia obraz na czarno-biały.
-// Wejście: obraz w tekstowym formacie PGM (P2), bez komentarzy.
+// Wejście: obraz w tekstowym formacie PGM (P2).
 // Wyjście: czarno-biały obraz PGM z progiem t w komentarzu.
 #include <iostream>
 #include <numeric>
@@ -36,13 +36,25 @@ int find_otsu_threshold(const std::vector<int>& pixels, int max_value) {
     return threshold;
 }
 
+// Komentarz w pliku PGM trwa od znaku # do końca wiersza.
+int read_number() {
+    while (std::cin >> std::ws && std::cin.peek() == '#') {
+        std::string comment;
+        std::getline(std::cin, comment);
+    }
+    int number = 0;
+    std::cin >> number;
+    return number;
+}
+
 int main() {
-    std::string signature;
-    int width = 0, height = 0, max_value = 0;
-    std::cin >> signature >> width >> height >> max_value;
+    std::cin.ignore(2); // Pomijamy napis P2.
+    const int width = read_number();
+    const int height = read_number();
+    const int max_value = read_number();
     std::vector<int> pixels(width * height);
     for (int& value : pixels) {
-        std::cin >> value;
+        value = read_number();
     }
     const int threshold = find_otsu_threshold(pixels, max_value);
     std::cout << "P2\n# t = " << threshold << '\n';

@@ -1,8 +1,9 @@
 // Metoda Otsu: dobiera próg i zamienia obraz na czarno-biały.
-// Wejście: obraz w tekstowym formacie PGM (P2), bez komentarzy.
+// Wejście: obraz w tekstowym formacie PGM (P2).
 // Wyjście: czarno-biały obraz PGM z progiem t w komentarzu.
 using System;
 using System.Linq;
+using System.Text.RegularExpressions;
 
 static class Program
 {
@@ -44,7 +45,9 @@ static class Program
 
     static void Main()
     {
-        var tokens = Console.In.ReadToEnd().Split().Where(token => token != "");
+        // Komentarz w pliku PGM trwa od znaku # do końca wiersza.
+        string input = Regex.Replace(Console.In.ReadToEnd(), "#.*", "");
+        var tokens = input.Split().Where(token => token != "");
         int[] numbers = tokens.Skip(1).Select(int.Parse).ToArray();
         var (width, height, maxValue) = (numbers[0], numbers[1], numbers[2]);
         int[] pixels = numbers[3..];

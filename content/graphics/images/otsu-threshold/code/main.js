@@ -1,5 +1,5 @@
 // Metoda Otsu: dobiera próg i zamienia obraz na czarno-biały.
-// Wejście: obraz w tekstowym formacie PGM (P2), bez komentarzy.
+// Wejście: obraz w tekstowym formacie PGM (P2).
 // Wyjście: czarno-biały obraz PGM z progiem t w komentarzu.
 'use strict';
 
@@ -37,7 +37,9 @@ function findOtsuThreshold(pixels, maxValue) {
 }
 
 function main() {
-  const tokens = fs.readFileSync(0, 'utf8').trim().split(/\s+/);
+  // Komentarz w pliku PGM trwa od znaku # do końca wiersza.
+  const input = fs.readFileSync(0, 'utf8').replace(/#.*/g, '');
+  const tokens = input.trim().split(/\s+/);
   const [width, height, maxValue, ...pixels] = tokens.slice(1).map(Number);
   const threshold = findOtsuThreshold(pixels, maxValue);
   const binary = pixels.map(value => (value <= threshold ? 0 : maxValue));

@@ -1,9 +1,12 @@
 // Metoda Otsu: dobiera próg i zamienia obraz na czarno-biały.
-// Wejście: obraz w tekstowym formacie PGM (P2), bez komentarzy.
+// Wejście: obraz w tekstowym formacie PGM (P2).
 // Wyjście: czarno-biały obraz PGM z progiem t w komentarzu.
 program Main;
 
 {$mode objfpc}{$H+}
+
+uses
+  SysUtils;
 
 type
   THistogram = array[Byte] of Int64;
@@ -46,15 +49,38 @@ begin
   end;
 end;
 
+function ReadToken: string;
+const
+  Separators = [#9..#13, ' ', '#'];
 var
-  Signature: string[2];
+  Character: Char;
+begin
+  Result := '';
+  while not Eof do
+  begin
+    Read(Character);
+    // Komentarz w pliku PGM trwa od znaku # do końca wiersza.
+    if Character = '#' then
+      ReadLn;
+    if not (Character in Separators) then
+      Result := Result + Character
+    else if Result <> '' then
+      Exit;
+  end;
+end;
+
+var
+  Signature: string;
   Pixels: array of Byte;
   Width, Height, MaxValue, Threshold, I: Integer;
 begin
-  Read(Signature, Width, Height, MaxValue);
+  Signature := ReadToken;
+  Width := StrToInt(ReadToken);
+  Height := StrToInt(ReadToken);
+  MaxValue := StrToInt(ReadToken);
   SetLength(Pixels, Width * Height);
   for I := 0 to High(Pixels) do
-    Read(Pixels[I]);
+    Pixels[I] := StrToInt(ReadToken);
   Threshold := FindOtsuThreshold(Pixels);
   WriteLn(Signature);
   WriteLn('# t = ', Threshold);

@@ -1,6 +1,6 @@
 <?php
 // Metoda Otsu: dobiera próg i zamienia obraz na czarno-biały.
-// Wejście: obraz w tekstowym formacie PGM (P2), bez komentarzy.
+// Wejście: obraz w tekstowym formacie PGM (P2).
 // Wyjście: czarno-biały obraz PGM z progiem t w komentarzu.
 declare(strict_types=1);
 
@@ -38,7 +38,9 @@ function findOtsuThreshold(array $pixels, int $maxValue): int
 
 function main(): void
 {
-    $tokens = preg_split('/\s+/', trim(stream_get_contents(STDIN)));
+    // Komentarz w pliku PGM trwa od znaku # do końca wiersza.
+    $input = preg_replace('/#.*/', '', stream_get_contents(STDIN));
+    $tokens = preg_split('/\s+/', trim($input));
     $numbers = array_map('intval', array_slice($tokens, 1));
     [$width, $height, $maxValue] = $numbers;
     $pixels = array_slice($numbers, 3);

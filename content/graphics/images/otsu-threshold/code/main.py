@@ -1,6 +1,7 @@
 # Metoda Otsu: dobiera próg i zamienia obraz na czarno-biały.
-# Wejście: obraz w tekstowym formacie PGM (P2), bez komentarzy.
+# Wejście: obraz w tekstowym formacie PGM (P2).
 # Wyjście: czarno-biały obraz PGM z progiem t w komentarzu.
+import re
 import sys
 from collections import Counter
 
@@ -29,7 +30,8 @@ def find_otsu_threshold(pixels: list[int], max_value: int) -> int:
 
 
 def main() -> None:
-    _signature, *tokens = sys.stdin.read().split()
+    # Komentarz w pliku PGM trwa od znaku # do końca wiersza.
+    _signature, *tokens = re.sub(r"#.*", "", sys.stdin.read()).split()
     width, height, max_value, *pixels = map(int, tokens)
     threshold = find_otsu_threshold(pixels, max_value)
     binary = [0 if value <= threshold else max_value for value in pixels]

@@ -1,5 +1,5 @@
 # Metoda Otsu: dobiera próg i zamienia obraz na czarno-biały.
-# Wejście: obraz w tekstowym formacie PGM (P2), bez komentarzy.
+# Wejście: obraz w tekstowym formacie PGM (P2).
 # Wyjście: czarno-biały obraz PGM z progiem t w komentarzu.
 
 def find_otsu_threshold(pixels, max_value)
@@ -23,7 +23,9 @@ def find_otsu_threshold(pixels, max_value)
 end
 
 def main
-  width, height, max_value, *pixels = $stdin.read.split.drop(1).map(&:to_i)
+  # Komentarz w pliku PGM trwa od znaku # do końca wiersza.
+  tokens = $stdin.binmode.read.gsub(/#.*/, '').split
+  width, height, max_value, *pixels = tokens.drop(1).map(&:to_i)
   threshold = find_otsu_threshold(pixels, max_value)
   binary = pixels.map { |value| value <= threshold ? 0 : max_value }
   puts 'P2', "# t = #{threshold}", "#{width} #{height}", max_value

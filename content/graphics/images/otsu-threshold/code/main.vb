@@ -1,11 +1,12 @@
 ' Metoda Otsu: dobiera próg i zamienia obraz na czarno-biały.
-' Wejście: obraz w tekstowym formacie PGM (P2), bez komentarzy.
+' Wejście: obraz w tekstowym formacie PGM (P2).
 ' Wyjście: czarno-biały obraz PGM z progiem t w komentarzu.
 Option Strict On
 Option Infer On
 
 Imports System
 Imports System.Linq
+Imports System.Text.RegularExpressions
 
 Module Program
     Function FindOtsuThreshold(
@@ -40,7 +41,9 @@ Module Program
     End Function
 
     Sub Main()
-        Dim tokens As String() = Console.In.ReadToEnd().Split(
+        ' Komentarz w pliku PGM trwa od znaku # do końca wiersza.
+        Dim input As String = Regex.Replace(Console.In.ReadToEnd(), "#.*", "")
+        Dim tokens As String() = input.Split(
             Array.Empty(Of Char)(), StringSplitOptions.RemoveEmptyEntries)
         Dim width As Integer = Integer.Parse(tokens(1))
         Dim height As Integer = Integer.Parse(tokens(2))

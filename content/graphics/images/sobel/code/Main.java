@@ -1,5 +1,5 @@
 // Operator Sobela: wyznacza siłę krawędzi w każdym pikselu obrazu.
-// Wejście: obraz w tekstowym formacie PGM (P2), bez komentarzy.
+// Wejście: obraz w tekstowym formacie PGM (P2).
 // Wyjście: obraz PGM z długościami gradientu podzielonymi przez 4.
 import java.util.Arrays;
 import java.util.Scanner;
@@ -38,6 +38,8 @@ public class Main {
 
     public static void main(String[] args) {
         Scanner scanner = new Scanner(System.in);
+        // Komentarz w pliku PGM trwa od znaku # do końca wiersza.
+        scanner.useDelimiter("(\\s+|#.*)+");
         scanner.next("P2");
         int width = scanner.nextInt();
         int height = scanner.nextInt();

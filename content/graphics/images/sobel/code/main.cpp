@@ -1,5 +1,5 @@
 // Operator Sobela: wyznacza siłę krawędzi w każdym pikselu obrazu.
-// Wejście: obraz w tekstowym formacie PGM (P2), bez komentarzy.
+// Wejście: obraz w tekstowym formacie PGM (P2).
 // Wyjście: obraz PGM z długościami gradientu podzielonymi przez 4.
 #include <algorithm>
 #include <cmath>
@@ -42,14 +42,26 @@ Image apply_sobel(const Image& image, int max_value) {
     return edges;
 }
 
+// Komentarz w pliku PGM trwa od znaku # do końca wiersza.
+int read_number() {
+    while (std::cin >> std::ws && std::cin.peek() == '#') {
+        std::string comment;
+        std::getline(std::cin, comment);
+    }
+    int number = 0;
+    std::cin >> number;
+    return number;
+}
+
 int main() {
-    std::string signature;
-    int width = 0, height = 0, max_value = 0;
-    std::cin >> signature >> width >> height >> max_value;
+    std::cin.ignore(2); // Pomijamy napis P2.
+    const int width = read_number();
+    const int height = read_number();
+    const int max_value = read_number();
     Image image(height, std::vector<int>(width));
     for (auto& row : image) {
         for (int& value : row) {
-            std::cin >> value;
+            value = read_number();
         }
     }
     std::cout << "P2\n" << width << ' ' << height << '\n' << max_value << '\n';

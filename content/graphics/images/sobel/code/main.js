@@ -1,5 +1,5 @@
 // Operator Sobela: wyznacza siłę krawędzi w każdym pikselu obrazu.
-// Wejście: obraz w tekstowym formacie PGM (P2), bez komentarzy.
+// Wejście: obraz w tekstowym formacie PGM (P2).
 // Wyjście: obraz PGM z długościami gradientu podzielonymi przez 4.
 'use strict';
 
@@ -35,7 +35,9 @@ function applySobel(image, maxValue) {
 }
 
 function main() {
-  const tokens = fs.readFileSync(0, 'utf8').trim().split(/\s+/);
+  // Komentarz w pliku PGM trwa od znaku # do końca wiersza.
+  const input = fs.readFileSync(0, 'utf8').replace(/#.*/g, '');
+  const tokens = input.trim().split(/\s+/);
   const [width, height, maxValue, ...pixels] = tokens.slice(1).map(Number);
   const image = Array.from({length: height}, (_, y) =>
     pixels.slice(y * width, (y + 1) * width),

@@ -1,12 +1,12 @@
 // Operator Sobela: wyznacza siłę krawędzi w każdym pikselu obrazu.
-// Wejście: obraz w tekstowym formacie PGM (P2), bez komentarzy.
+// Wejście: obraz w tekstowym formacie PGM (P2).
 // Wyjście: obraz PGM z długościami gradientu podzielonymi przez 4.
 program Main;
 
 {$mode objfpc}{$H+}
 
 uses
-  Math;
+  Math, SysUtils;
 
 type
   TImage = array of array of Integer;
@@ -53,16 +53,39 @@ begin
     end;
 end;
 
+function ReadToken: string;
+const
+  Separators = [#9..#13, ' ', '#'];
 var
-  Signature: string[2];
+  Character: Char;
+begin
+  Result := '';
+  while not Eof do
+  begin
+    Read(Character);
+    // Komentarz w pliku PGM trwa od znaku # do końca wiersza.
+    if Character = '#' then
+      ReadLn;
+    if not (Character in Separators) then
+      Result := Result + Character
+    else if Result <> '' then
+      Exit;
+  end;
+end;
+
+var
+  Signature: string;
   Image, Edges: TImage;
   Width, Height, MaxValue, Y, X: Integer;
 begin
-  Read(Signature, Width, Height, MaxValue);
+  Signature := ReadToken;
+  Width := StrToInt(ReadToken);
+  Height := StrToInt(ReadToken);
+  MaxValue := StrToInt(ReadToken);
   SetLength(Image, Height, Width);
   for Y := 0 to Height - 1 do
     for X := 0 to Width - 1 do
-      Read(Image[Y, X]);
+      Image[Y, X] := StrToInt(ReadToken);
   Edges := ApplySobel(Image, MaxValue);
   WriteLn(Signature);
   WriteLn(Width, ' ', Height);

@@ -1,6 +1,6 @@
 <?php
 // Operator Sobela: wyznacza siłę krawędzi w każdym pikselu obrazu.
-// Wejście: obraz w tekstowym formacie PGM (P2), bez komentarzy.
+// Wejście: obraz w tekstowym formacie PGM (P2).
 // Wyjście: obraz PGM z długościami gradientu podzielonymi przez 4.
 declare(strict_types=1);
 
@@ -43,7 +43,9 @@ function applySobel(array $image, int $maxValue): array
 
 function main(): void
 {
-    $tokens = preg_split('/\s+/', trim(stream_get_contents(STDIN)));
+    // Komentarz w pliku PGM trwa od znaku # do końca wiersza.
+    $input = preg_replace('/#.*/', '', stream_get_contents(STDIN));
+    $tokens = preg_split('/\s+/', trim($input));
     $numbers = array_map('intval', array_slice($tokens, 1));
     [$width, $height, $maxValue] = $numbers;
     $image = array_chunk(array_slice($numbers, 3), $width);

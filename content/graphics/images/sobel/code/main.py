@@ -1,7 +1,8 @@
 # Operator Sobela: wyznacza siłę krawędzi w każdym pikselu obrazu.
-# Wejście: obraz w tekstowym formacie PGM (P2), bez komentarzy.
+# Wejście: obraz w tekstowym formacie PGM (P2).
 # Wyjście: obraz PGM z długościami gradientu podzielonymi przez 4.
 import math
+import re
 import sys
 
 Image = list[list[int]]
@@ -35,7 +36,8 @@ def apply_sobel(image: Image, max_value: int) -> Image:
 
 
 def main() -> None:
-    _signature, *tokens = sys.stdin.read().split()
+    # Komentarz w pliku PGM trwa od znaku # do końca wiersza.
+    _signature, *tokens = re.sub(r"#.*", "", sys.stdin.read()).split()
     width, height, max_value, *pixels = map(int, tokens)
     image = [pixels[y * width : (y + 1) * width] for y in range(height)]
     print(f"P2\n{width} {height}\n{max_value}")

@@ -1,5 +1,5 @@
 # Operator Sobela: wyznacza siłę krawędzi w każdym pikselu obrazu.
-# Wejście: obraz w tekstowym formacie PGM (P2), bez komentarzy.
+# Wejście: obraz w tekstowym formacie PGM (P2).
 # Wyjście: obraz PGM z długościami gradientu podzielonymi przez 4.
 
 WEIGHTS_BY_OFFSET = { -1 => 1, 0 => 2, 1 => 1 }.freeze
@@ -31,7 +31,9 @@ def apply_sobel(image, max_value)
 end
 
 def main
-  width, height, max_value, *pixels = $stdin.read.split.drop(1).map(&:to_i)
+  # Komentarz w pliku PGM trwa od znaku # do końca wiersza.
+  tokens = $stdin.binmode.read.gsub(/#.*/, '').split
+  width, height, max_value, *pixels = tokens.drop(1).map(&:to_i)
   image = pixels.each_slice(width).to_a
   puts 'P2', "#{width} #{height}", max_value
   apply_sobel(image, max_value).each { |row| puts row.join(' ') }

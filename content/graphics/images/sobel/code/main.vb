@@ -1,11 +1,12 @@
 ' Operator Sobela: wyznacza siłę krawędzi w każdym pikselu obrazu.
-' Wejście: obraz w tekstowym formacie PGM (P2), bez komentarzy.
+' Wejście: obraz w tekstowym formacie PGM (P2).
 ' Wyjście: obraz PGM z długościami gradientu podzielonymi przez 4.
 Option Strict On
 Option Infer On
 
 Imports System
 Imports System.Linq
+Imports System.Text.RegularExpressions
 
 Module Program
     ' Powielamy skrajne piksele, żeby brzeg obrazu nie udawał krawędzi.
@@ -48,7 +49,9 @@ Module Program
     End Function
 
     Sub Main()
-        Dim tokens As String() = Console.In.ReadToEnd().Split(
+        ' Komentarz w pliku PGM trwa od znaku # do końca wiersza.
+        Dim input As String = Regex.Replace(Console.In.ReadToEnd(), "#.*", "")
+        Dim tokens As String() = input.Split(
             Array.Empty(Of Char)(), StringSplitOptions.RemoveEmptyEntries)
         Dim width As Integer = Integer.Parse(tokens(1))
         Dim height As Integer = Integer.Parse(tokens(2))

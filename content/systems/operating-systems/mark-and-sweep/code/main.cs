@@ -21,10 +21,11 @@ class MarkSweepHeap
 
     public MarkSweepHeap(int capacity, int rootCount)
     {
-        cells = Enumerable.Range(0, capacity)
-                    .Select(
-                        _ => new Cell())
-                    .ToArray();
+        cells = new Cell[capacity];
+        for (int address = 0; address < capacity; address++)
+        {
+            cells[address] = new Cell();
+        }
         roots = Enumerable.Repeat(NullAddress, rootCount).ToArray();
         SweepCells();
     }
