@@ -35,6 +35,13 @@ function createCase(name: string, points: Point[]): TestCase {
   };
 }
 
+const ROW_LENGTH = 25_000;
+
+/** Two ascending runs of x, on which a middle-pivot quicksort is quadratic. */
+const twoRows = [0, 5].flatMap(y =>
+  Array.from({length: ROW_LENGTH}, (_, index): Point => [3 * index, y]),
+);
+
 export default defineCases({
   input:
     'Liczba $n \\ge 2$ oraz $n$ punktów, każdy jako dwie liczby całkowite z zakresu od $-10^6$ do $10^6$.',
@@ -92,5 +99,10 @@ export default defineCases({
         random.integer(-1e6, 1e6),
       ]),
     ),
+    {
+      name: 'two long rows and one point near the origin',
+      input: formatLines([twoRows.length + 1, ...twoRows, [1, 1]]),
+      expected: '2\n0 0\n1 1\n',
+    },
   ],
 });

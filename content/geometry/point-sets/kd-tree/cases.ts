@@ -69,6 +69,13 @@ const circlePoints = Array.from({length: 100}, (_, angle) =>
   [Math.cos(angle), Math.sin(angle)].map(value => Math.round(value * LIMIT)),
 );
 
+const ROW_LENGTH = 25_000;
+
+/** Two ascending runs of x, on which a middle-pivot quicksort is quadratic. */
+const twoRows = [0, 5].flatMap(y =>
+  Array.from({length: ROW_LENGTH}, (_, index): Point => [3 * index, y]),
+);
+
 export default defineCases({
   input:
     'Liczby $n$ i $q$, potem $n$ punktów zbioru i $q$ punktów zapytań. Każdy to para `x y` liczb całkowitych od $-10^7$ do $10^7$.',
@@ -109,5 +116,6 @@ export default defineCases({
       createPoints(3000, LIMIT),
       createPoints(1000, LIMIT),
     ),
+    createCase('two long rows', twoRows, [[1000, 4]]),
   ],
 });

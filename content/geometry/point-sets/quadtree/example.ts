@@ -11,6 +11,7 @@ import {
 import {
   defineExample,
   definePointsField,
+  defineRowsField,
   defineSliderField,
   formatCount,
   readNumbers,
@@ -52,10 +53,6 @@ interface State {
 
 const BOARD = createBoard(296);
 const MAX_COORDINATE = BOARD_SIZE - 1;
-const COORDINATE_LIMITS = {
-  x: [0, MAX_COORDINATE],
-  y: [0, MAX_COORDINATE],
-} as const;
 const HANDLE_RADIUS = 6;
 const HANDLE_TOUCH_RADIUS = 22;
 const LINES = {descend: 1, add: 2, split: [3, 4], prune: 5, scan: 6, enter: 7};
@@ -64,7 +61,8 @@ const fields = {
   points: definePointsField({
     label: 'Punkty',
     default: SAMPLE_POINTS,
-    ...COORDINATE_LIMITS,
+    x: [0, MAX_COORDINATE],
+    y: [0, MAX_COORDINATE],
     minCount: 0,
     maxCount: 30,
   }),
@@ -74,12 +72,16 @@ const fields = {
     min: 1,
     max: 4,
   }),
-  corners: definePointsField({
+  // A points field would add a second board to the form.
+  corners: defineRowsField({
     label: 'Przeciwległe rogi okna',
     default: [SAMPLE_QUERY.min, SAMPLE_QUERY.max],
-    ...COORDINATE_LIMITS,
-    minCount: 2,
-    maxCount: 2,
+    columns: {
+      x: {label: 'x', min: 0, max: MAX_COORDINATE},
+      y: {label: 'y', min: 0, max: MAX_COORDINATE},
+    },
+    minRows: 2,
+    maxRows: 2,
   }),
 };
 
@@ -201,6 +203,18 @@ function moveCorner(corner: Point, start: Point, end: Point): Point {
   };
 }
 
+/** Adds or removes the point at `position`, given in drawing coordinates. */
+function togglePoint(points: Point[], position: Point): Point[] {
+  const {x, y} = BOARD.toWorld(position);
+  const cell = {x: snapCoordinate(x), y: snapCoordinate(y)};
+  const removedIndex = points.findIndex(
+    point => point.x === cell.x && point.y === cell.y,
+  );
+  return removedIndex === -1
+    ? [...points, cell]
+    : points.filter((_, index) => index !== removedIndex);
+}
+
 function drawHandles(query: Rectangle, stage: Stage<Input>): Drawing[] {
   const corners = [query.min, query.max];
   return getOuterCorners(query).map((outerCorner, index) => {
@@ -209,6 +223,10 @@ function drawHandles(query: Rectangle, stage: Stage<Input>): Drawing[] {
     return overlay(
       drawCircle(center, HANDLE_RADIUS, {tone: 'accent', strokeWidth: 2}),
       stage.createTouchArea(touchBox, {
+        // `touchBox` covers the nearby cells, so it receives their taps.
+        onTap: position => ({
+          points: togglePoint(stage.input.points, position),
+        }),
         onDrag: (position, start) => ({
           corners: [
             moveCorner(corners[index], start, position),

@@ -4,12 +4,19 @@ type Point = [x: number, y: number];
 
 const random = createRandom(125);
 
-/** Measures every pair, and accepts each farthest one in either order. */
-function createCase(name: string, points: Point[]): TestCase {
+/**
+ * Measures every pair of `candidates`, and accepts each farthest one in either
+ * order. `candidates` must include all hull vertices of `points`.
+ */
+function createCase(
+  name: string,
+  points: Point[],
+  candidates = points,
+): TestCase {
   let maximum = 0;
   let answers: string[] = [];
-  for (const second of points) {
-    for (const first of points) {
+  for (const second of candidates) {
+    for (const first of candidates) {
       const squaredDistance =
         (first[0] - second[0]) ** 2 + (first[1] - second[1]) ** 2;
       if (squaredDistance > maximum) {
@@ -36,6 +43,13 @@ function createPointNearCircle(): Point {
   const angle = random.real(0, 2 * Math.PI);
   return [Math.round(1e6 * Math.cos(angle)), Math.round(1e6 * Math.sin(angle))];
 }
+
+const ROW_LENGTH = 25_000;
+
+/** Two ascending runs of x, on which a middle-pivot quicksort is quadratic. */
+const twoRows = [0, 5].flatMap(y =>
+  Array.from({length: ROW_LENGTH}, (_, index): Point => [3 * index, y]),
+);
 
 export default defineCases({
   input:
@@ -92,6 +106,11 @@ export default defineCases({
     createCase(
       '1,500 points near a circle',
       random.array(1500, createPointNearCircle),
+    ),
+    createCase(
+      'two long rows',
+      twoRows,
+      twoRows.filter(([x]) => x === 0 || x === 3 * (ROW_LENGTH - 1)),
     ),
   ],
 });

@@ -113,7 +113,7 @@ export const growth = addLegend(
     {columns: 2},
   ),
   [
-    {tone: 'primary', label: 'wyznacza okrąg', symbol: 'circle'},
-    {tone: 'danger', label: 'wystaje', symbol: 'circle'},
+    {tone: 'primary', label: 'wyznacza okrąg', symbol: 'circle', solid: true},
+    {tone: 'danger', label: 'wystaje', symbol: 'circle', solid: true},
   ],
 );

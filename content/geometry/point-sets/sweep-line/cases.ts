@@ -34,6 +34,24 @@ function createRandomSegment(limit: number): Segment {
   return random.boolean() ? [from, level, to, level] : [level, from, level, to];
 }
 
+/**
+ * Lists all horizontal segments first. That gives two ascending runs, on which
+ * a middle-pivot quicksort is quadratic. Only consecutive segments of the
+ * staircase touch.
+ */
+function createStaircaseCase(stepCount: number): TestCase {
+  const steps = Array.from({length: stepCount}, (_, index) => index);
+  const segments = [
+    ...steps.map(i => [i, i, i + 1, i]),
+    ...steps.map(i => [i + 1, i, i + 1, i + 1]),
+  ];
+  return {
+    name: 'long staircase',
+    input: formatLines([segments.length, ...segments]),
+    expected: formatLines([segments.length - 1]),
+  };
+}
+
 export default defineCases({
   input:
     'Liczba odcinków $n$, a potem $n$ wierszy `x1 y1 x2 y2` z ich końcami w dowolnej kolejności. Każdy odcinek jest poziomy albo pionowy i ma dodatnią długość. Współrzędne są całkowite, od $-10^9$ do $10^9$.',
@@ -70,5 +88,6 @@ export default defineCases({
       'large random',
       random.array(3000, () => createRandomSegment(LIMIT)),
     ),
+    createStaircaseCase(30_000),
   ],
 });

@@ -77,7 +77,7 @@ export default defineExplorer({
     primary: 'wynik B',
     success: 'krzywa z k odcinków',
   },
-  hint: 'Przeciągaj punkty kontrolne. Dotknij pustego miejsca, aby dodać kolejny.',
+  hint: 'Przeciągaj punkty kontrolne. Dotknij planszy, aby dodać lub usunąć punkt.',
   programs: {
     parseInput(text) {
       const [, segmentCount, ...coordinates] = readNumbers(text);

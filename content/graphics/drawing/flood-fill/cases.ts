@@ -58,7 +58,7 @@ function createCase(
 
 export default defineCases({
   input:
-    'Szerokość $w$ i wysokość $h$ obrazu (od 1 do 1000), a pod nimi $h$ wierszy po $w$ znaków. Kolorem jest dowolny widoczny znak ASCII. Następny wiersz zawiera kolumnę i wiersz piksela startowego, liczone od 0, a ostatni nowy kolor.',
+    'Szerokość $w$ i wysokość $h$ obrazu (od 1 do 1000), a pod nimi $h$ wierszy po $w$ znaków. Kolorem jest dowolny widoczny znak ASCII. Następny wiersz zawiera kolumnę i wiersz piksela startowego, liczone od 0, a ostatni – nowy kolor.',
   output:
     'Liczba pikseli, które zmieniły kolor, a pod nią obraz po wypełnieniu. Farba przechodzi tylko przez wspólne boki pikseli.',
   cases: [

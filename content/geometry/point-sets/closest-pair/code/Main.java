@@ -3,6 +3,7 @@
 // Wyjście: kwadrat najmniejszej odległości, a pod nim oba punkty.
 import java.util.Arrays;
 import java.util.Comparator;
+import java.util.List;
 import java.util.Locale;
 import java.util.Scanner;
 
@@ -22,24 +23,26 @@ public class Main {
         }
     }
 
-    static Point[] selectStrip(Point[] points, long middleX,
-                               long squaredDistance) {
+    static List<Point> selectStrip(Point[] points, long middleX,
+                                   long squaredDistance) {
         return Arrays.stream(points)
             .filter(p -> (p.x - middleX) * (p.x - middleX) < squaredDistance)
-            .toArray(Point[] ::new);
+            .toList();
     }
 
-    static Pair scanStrip(Point[] strip, Pair best) {
-        for (int i = 0; i < strip.length; i++) {
+    static Pair scanStrip(List<Point> strip, Pair best) {
+        for (int i = 0; i < strip.size(); i++) {
+            Point a = strip.get(i);
             // Ta pętla zmierzy najwyżej siedem odległości.
-            for (int j = i + 1; j < strip.length; j++) {
-                long dx = strip[j].x - strip[i].x;
-                long dy = strip[j].y - strip[i].y;
+            for (int j = i + 1; j < strip.size(); j++) {
+                Point b = strip.get(j);
+                long dx = b.x - a.x;
+                long dy = b.y - a.y;
                 if (dy * dy >= best.squaredDistance) {
                     break;
                 }
                 if (dx * dx + dy * dy < best.squaredDistance) {
-                    best = new Pair(dx * dx + dy * dy, strip[i], strip[j]);
+                    best = new Pair(dx * dx + dy * dy, a, b);
                 }
             }
         }
@@ -62,7 +65,7 @@ public class Main {
         Pair best = chooseCloser(searchHalves(left), searchHalves(right));
 
         mergeByY(left, right, points);
-        Point[] strip = selectStrip(points, middleX, best.squaredDistance);
+        List<Point> strip = selectStrip(points, middleX, best.squaredDistance);
         return scanStrip(strip, best);
     }
 

@@ -112,11 +112,28 @@ begin
   ScanStrip(SelectStrip(Points, MiddleX, Result.SquaredDistance), Result);
 end;
 
+// Bez tasowania biblioteczne Sort bywa kwadratowe, na przykład dla punktów
+// podanych w dwóch rzędach.
+procedure ShufflePoints(var Points: TPoints);
+var
+  Saved: TPoint;
+  I, J: Integer;
+begin
+  for I := High(Points) downto 1 do
+  begin
+    J := Random(I + 1);
+    Saved := Points[I];
+    Points[I] := Points[J];
+    Points[J] := Saved;
+  end;
+end;
+
 function FindClosestPair(const Points: TPoints): TPointPair;
 var
   SortedByX: TPoints;
 begin
   SortedByX := Copy(Points);
+  ShufflePoints(SortedByX);
   TPointArrayHelper.Sort(SortedByX, TPointComparer.Construct(@CompareByX));
   Result := SearchHalves(SortedByX);
 end;

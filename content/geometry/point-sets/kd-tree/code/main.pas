@@ -32,6 +32,22 @@ begin
   Result := CompareValue(A[1], B[1]);
 end;
 
+// Bez tasowania biblioteczne Sort bywa kwadratowe, na przykład dla punktów
+// podanych w dwóch rzędach.
+procedure ShufflePoints(var Points: TPoints);
+var
+  Saved: TPoint;
+  I, J: Integer;
+begin
+  for I := High(Points) downto 1 do
+  begin
+    J := Random(I + 1);
+    Saved := Points[I];
+    Points[I] := Points[J];
+    Points[J] := Saved;
+  end;
+end;
+
 // Zmienia kolejność elementów tablicy Points.
 function BuildKdTree(Points: TPoints; Axis: TAxis): PNode;
 var
@@ -40,6 +56,7 @@ begin
   N := Length(Points);
   if N = 0 then
     Exit(nil);
+  ShufflePoints(Points);
   if Axis = 0 then
     TPointsHelper.Sort(Points, TPointComparer.Construct(@CompareX))
   else

@@ -58,11 +58,28 @@ begin
   SetLength(Result, Size - 1);
 end;
 
+// Bez tasowania biblioteczne Sort bywa kwadratowe, na przykład dla punktów
+// podanych w dwóch rzędach.
+procedure ShufflePoints(var Points: TPoints);
+var
+  Saved: TPoint;
+  I, J: Integer;
+begin
+  for I := High(Points) downto 1 do
+  begin
+    J := Random(I + 1);
+    Saved := Points[I];
+    Points[I] := Points[J];
+    Points[J] := Saved;
+  end;
+end;
+
 function BuildHull(const Points: TPoints): TPoints;
 var
   SortedPoints: TPoints;
 begin
   SortedPoints := Copy(Points);
+  ShufflePoints(SortedPoints);
   TPointArrayHelper.Sort(SortedPoints,
     TPointComparer.Construct(@ComparePoints));
   Result := Concat(BuildChain(SortedPoints, LowerSide),

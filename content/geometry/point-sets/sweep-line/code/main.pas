@@ -97,15 +97,34 @@ begin
       Result.Add(Y, Result.Count);
 end;
 
+// Bez tasowania biblioteczne Sort bywa kwadratowe, na przykład dla dwóch
+// sklejonych ciągów rosnących.
+function ShuffleSegments(const Segments: TSegments): TSegments;
+var
+  Saved: TSegment;
+  I, J: Integer;
+begin
+  Result := Copy(Segments);
+  for I := High(Result) downto 1 do
+  begin
+    J := Random(I + 1);
+    Saved := Result[I];
+    Result[I] := Result[J];
+    Result[J] := Saved;
+  end;
+end;
+
 function CountIntersections(const Segments: TSegments): Int64;
 var
+  Shuffled: TSegments;
   Events: TEvents;
   Event: TEvent;
   Ranks: TRanks;
   Active: TIntegers = nil;
 begin
-  Events := CreateEvents(Segments);
-  Ranks := CompressHeights(Segments);
+  Shuffled := ShuffleSegments(Segments);
+  Events := CreateEvents(Shuffled);
+  Ranks := CompressHeights(Shuffled);
   SetLength(Active, Ranks.Count + 1);
   Result := 0;
   for Event in Events do
