@@ -2,6 +2,7 @@ import {
   addLegend,
   drawArrayRows,
   drawBrace,
+  drawFlowchart,
   drawTextBox,
   drawTree,
   overlay,
@@ -100,5 +101,19 @@ const workedExample = traceKaratsuba(2132, 1413);
 export const areas = drawAreas(workedExample);
 
 export const shiftedSum = drawShiftedSum(workedExample);
+
+export const flowchart = drawFlowchart(
+  [
+    {if: 'a < 10 lub\nb < 10', then: [{return: 'a · b'}]},
+    'n ← liczba cyfr max(a, b)\nk ← n div 2',
+    'a_{1}, a_{0} ← a div 10^{k}, a mod 10^{k}\nb_{1}, b_{0} ← b div 10^{k}, b mod 10^{k}',
+    {
+      call: 'z_{2} ← karacuba(a_{1}, b_{1})\nz_{0} ← karacuba(a_{0}, b_{0})\ns ← karacuba(a_{1} + a_{0}, b_{1} + b_{0})',
+    },
+    'z_{1} ← s − z_{2} − z_{0}',
+    {return: 'z_{2} · 10^{2k} + z_{1} · 10^{k} + z_{0}'},
+  ],
+  {start: 'karacuba(a, b)'},
+);
 
 export const calls = drawCalls(workedExample);

@@ -4,6 +4,7 @@ import {
   drawBits,
   drawBrace,
   drawCircle,
+  drawFlowchart,
   drawLine,
   drawTable,
   drawText,
@@ -97,6 +98,23 @@ function drawExponentRange(exponent: number): Drawing {
 }
 
 export const fields = drawFields(exactSteps[exactSteps.length - 1]);
+
+export const flowchart = drawFlowchart(
+  [
+    {call: 'wyznacz s oraz e,\nsprowadź x do [1, 2)'},
+    'u ← x − 1\nm ← 0',
+    {
+      for: 'i',
+      from: 1,
+      to: MANTISSA_BIT_COUNT,
+      do: ['bit ← część całkowita z 2 · u\nu ← 2 · u − bit\nm ← 2 · m + bit'],
+    },
+    {if: 'u > 1/2 lub\n(u = 1/2 oraz\nm mod 2 = 1)', then: ['m ← m + 1']},
+    {if: 'm = 2^{23}', then: ['m ← 0\ne ← e + 1']},
+    {return: 's, e + 127, m'},
+  ],
+  {start: 'koduj(x)'},
+);
 
 export const doublings = drawDoublings();
 

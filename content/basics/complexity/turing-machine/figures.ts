@@ -1,4 +1,11 @@
-import {drawArrayRows, drawGraph, drawLabel, overlay, type Drawing} from '@kit';
+import {
+  drawArrayRows,
+  drawFlowchart,
+  drawGraph,
+  drawLabel,
+  overlay,
+  type Drawing,
+} from '@kit';
 import {formatState, runTuringMachine} from './algorithm';
 import {INCREMENT_RULES} from './machines';
 
@@ -53,6 +60,19 @@ function drawTrace(): Drawing {
   );
   return overlay(rows, stateLabels);
 }
+
+export const flowchart = drawFlowchart([
+  {input: 'δ, taśma'},
+  'q ← 0\ni ← 0',
+  {
+    while: 'jest reguła\nδ(q, taśma[i])',
+    do: [
+      '(q, s, ruch) ← δ(q, taśma[i])\ntaśma[i] ← s',
+      {if: 'ruch = P', then: ['i ← i + 1'], else: ['i ← i − 1']},
+    ],
+  },
+  {output: 'q, taśma'},
+]);
 
 export const stateDiagram = drawStateDiagram();
 

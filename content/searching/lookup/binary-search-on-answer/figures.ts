@@ -1,6 +1,7 @@
 import {
   addLegend,
   drawArray,
+  drawFlowchart,
   drawPlot,
   drawSteps,
   drawTable,
@@ -62,6 +63,22 @@ export const tripCounts = addLegend(
     {tone: 'danger', label: 'za mało'},
     {tone: 'success', label: 'wystarcza'},
   ],
+);
+
+export const flowchart = drawFlowchart(
+  [
+    'ℓ ← max(a)\nr ← suma(a)',
+    {
+      while: 'ℓ < r',
+      do: [
+        's ← (ℓ + r) div 2',
+        {call: 'ile ← kursy(a, s)'},
+        {if: 'ile ≤ k', then: ['r ← s'], else: ['ℓ ← s + 1']},
+      ],
+    },
+    {return: 'ℓ'},
+  ],
+  {start: 'ładowność(a, k)'},
 );
 
 export const trace = drawTable(

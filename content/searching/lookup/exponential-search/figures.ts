@@ -1,4 +1,4 @@
-import {addLegend, drawArray, drawPlot, drawSteps} from '@kit';
+import {addLegend, drawArray, drawFlowchart, drawPlot, drawSteps} from '@kit';
 import {traceExponentialSearch} from './algorithm';
 
 const VALUES = [2, 5, 9, 14, 18, 23, 27, 34, 41, 45, 52, 58];
@@ -21,6 +21,24 @@ function countComparisons(keyIndex: number): number {
   const trace = traceExponentialSearch(LARGE_LENGTH, index => index < keyIndex);
   return trace.doublingProbes.length + trace.binarySteps.length;
 }
+
+export const flowchart = drawFlowchart(
+  [
+    'ℓ ← 0\nr ← 0',
+    {while: 'r < n oraz\na[r] < x', do: ['ℓ ← r + 1\nr ← 2 · r + 1']},
+    'r ← min(r, n)',
+    {
+      while: 'ℓ < r',
+      do: [
+        's ← (ℓ + r) div 2',
+        {if: 'a[s] < x', then: ['ℓ ← s + 1'], else: ['r ← s']},
+      ],
+    },
+    {if: 'ℓ < n oraz\na[ℓ] = x', then: [{return: 'ℓ'}]},
+    {return: '−1'},
+  ],
+  {start: 'szukaj(a, n, x)'},
+);
 
 export const phases = addLegend(
   drawSteps(

@@ -1,5 +1,6 @@
 import {
   addLegend,
+  drawFlowchart,
   drawPlane,
   drawPlot,
   drawTimeline,
@@ -81,6 +82,22 @@ export const beach = addLegend(
       label: `najszybciej: ${formatTime(minimizer)}`,
     },
   ],
+);
+
+export const flowchart = drawFlowchart(
+  [
+    {
+      for: 'i',
+      from: 1,
+      to: 'k',
+      do: [
+        'p ← ℓ + (r − ℓ) / 3\nq ← r − (r − ℓ) / 3',
+        {if: 'f(p) < f(q)', then: ['r ← q'], else: ['ℓ ← p']},
+      ],
+    },
+    {return: '(ℓ + r) / 2'},
+  ],
+  {start: 'minimum(f, ℓ, r, k)'},
 );
 
 export const firstIteration = drawPlot(

@@ -2,6 +2,7 @@ import {
   addLegend,
   drawArray,
   drawBeforeAfter,
+  drawFlowchart,
   drawGrid,
   drawSteps,
   overlay,
@@ -86,6 +87,19 @@ function createCallStep({values, k, pivot}: Call, depth: number): FigureStep {
     drawing: overlay(groupDrawings),
   };
 }
+
+export const flowchart = drawFlowchart(
+  [
+    {if: '|A| ≤ 5', then: ['posortuj A', {return: 'A[k]'}]},
+    'M ← mediany piątek z A',
+    {call: 'x ← wybierz(M, |M| div 2)'},
+    'L ← elementy A mniejsze od x\nP ← elementy A większe od x\nw ← |A| − |P|',
+    {if: 'k < |L|', then: [{return: 'wybierz(L, k)'}]},
+    {if: 'k ≥ w', then: [{return: 'wybierz(P, k − w)'}]},
+    {return: 'x'},
+  ],
+  {start: 'wybierz(A, k)'},
+);
 
 export const groups = addLegend(
   drawBeforeAfter(

@@ -2,6 +2,7 @@ import {
   addLegend,
   addTitle,
   drawArrayRows,
+  drawFlowchart,
   drawGraph,
   stackVertically,
   type Drawing,
@@ -112,6 +113,20 @@ export const sequenceGraph = addLegend(
     {tone: 'info', label: `cykl, λ = ${cycleLength}`, symbol: 'circle'},
   ],
 );
+
+export const flowchart = drawFlowchart([
+  {input: 'x_{0}'},
+  'żółw ← f(x_{0})\nzając ← f(f(x_{0}))',
+  {while: 'żółw ≠ zając', do: ['żółw ← f(żółw)\nzając ← f(f(zając))']},
+  'żółw ← x_{0}\nogon ← 0',
+  {
+    while: 'żółw ≠ zając',
+    do: ['żółw ← f(żółw)\nzając ← f(zając)\nogon ← ogon + 1'],
+  },
+  'zając ← f(żółw)\ncykl ← 1',
+  {while: 'żółw ≠ zając', do: ['zając ← f(zając)\ncykl ← cykl + 1']},
+  {output: 'ogon, cykl'},
+]);
 
 export const phases = addLegend(
   stackVertically(
