@@ -21,6 +21,19 @@ public class Main {
         return left < values.length && values[left] == key ? left : -1;
     }
 
+    // Niezbadany przedział to [left, right), na początku cała tablica.
+    static int binarySearchRecursive(int[] values, int key, int left,
+                                     int right) {
+        if (left == right) {
+            return left < values.length && values[left] == key ? left : -1;
+        }
+        int middle = left + (right - left) / 2;
+        if (values[middle] < key) {
+            return binarySearchRecursive(values, key, middle + 1, right);
+        }
+        return binarySearchRecursive(values, key, left, middle);
+    }
+
     public static void main(String[] args) {
         Scanner scanner = new Scanner(System.in).useLocale(Locale.ROOT);
         int[] values = new int[scanner.nextInt()];
@@ -31,7 +44,13 @@ public class Main {
 
         StringBuilder output = new StringBuilder();
         for (int i = 0; i < queryCount; i++) {
-            output.append(binarySearch(values, scanner.nextInt())).append('\n');
+            int key = scanner.nextInt();
+            int index = binarySearch(values, key);
+            // Obie wersje muszą wskazać ten sam indeks.
+            if (index != binarySearchRecursive(values, key, 0, values.length)) {
+                throw new AssertionError("Index mismatch for key " + key);
+            }
+            output.append(index).append('\n');
         }
         System.out.print(output);
     }

@@ -1,6 +1,7 @@
 // Wyszukiwanie binarne: znajduje klucz w posortowanej tablicy.
 // Wejście: n i q, potem n liczb w kolejności niemalejącej i q kluczy.
 // Wyjście: dla każdego klucza jego pierwszy indeks albo -1.
+#include <assert.h>
 #include <stdio.h>
 #include <stdlib.h>
 
@@ -18,6 +19,19 @@ int binary_search(const int values[], int count, int key) {
         }
     }
     return left < count && values[left] == key ? left : -1;
+}
+
+// Niezbadany przedział to [left, right), na początku [0, count).
+int binary_search_recursive(const int values[], int count, int key, int left,
+                            int right) {
+    if (left == right) {
+        return left < count && values[left] == key ? left : -1;
+    }
+    int middle = left + (right - left) / 2;
+    if (values[middle] < key) {
+        return binary_search_recursive(values, count, key, middle + 1, right);
+    }
+    return binary_search_recursive(values, count, key, left, middle);
 }
 
 int main(void) {
@@ -43,7 +57,10 @@ int main(void) {
             free(values);
             return EXIT_FAILURE;
         }
-        printf("%d\n", binary_search(values, count, key));
+        int index = binary_search(values, count, key);
+        // Obie wersje muszą wskazać ten sam indeks.
+        assert(index == binary_search_recursive(values, count, key, 0, count));
+        printf("%d\n", index);
     }
     free(values);
     return EXIT_SUCCESS;

@@ -28,6 +28,21 @@ static class Program
         return left < values.Length && values[left] == key ? left : -1;
     }
 
+    // Niezbadany przedział to [left, right), na początku cała tablica.
+    static int BinarySearchRecursive(int[] values, int key, int left, int right)
+    {
+        if (left == right)
+        {
+            return left < values.Length && values[left] == key ? left : -1;
+        }
+        int middle = left + (right - left) / 2;
+        if (values[middle] < key)
+        {
+            return BinarySearchRecursive(values, key, middle + 1, right);
+        }
+        return BinarySearchRecursive(values, key, left, middle);
+    }
+
     static void Main()
     {
         CultureInfo.CurrentCulture = CultureInfo.InvariantCulture;
@@ -39,7 +54,14 @@ static class Program
 
         foreach (int key in numbers.Skip(2 + count).Take(queryCount))
         {
-            Console.WriteLine(BinarySearch(values, key));
+            int index = BinarySearch(values, key);
+            // Obie wersje muszą wskazać ten sam indeks.
+            if (index != BinarySearchRecursive(values, key, 0, count))
+            {
+                throw new InvalidOperationException(
+                    $"Index mismatch for key {key}");
+            }
+            Console.WriteLine(index);
         }
     }
 }

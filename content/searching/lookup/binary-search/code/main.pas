@@ -4,6 +4,7 @@
 program Main;
 
 {$mode objfpc}{$H+}
+{$assertions on}
 
 function BinarySearch(const Values: array of Integer; Key: Integer): Integer;
 var
@@ -27,9 +28,28 @@ begin
     Result := -1;
 end;
 
+// Niezbadany przedział to [Left, Right), na początku cała tablica.
+function BinarySearchRecursive(const Values: array of Integer;
+  Key, Left, Right: Integer): Integer;
+var
+  Middle: Integer;
+begin
+  if Left = Right then
+  begin
+    if (Left < Length(Values)) and (Values[Left] = Key) then
+      Exit(Left);
+    Exit(-1);
+  end;
+  Middle := Left + (Right - Left) div 2;
+  if Values[Middle] < Key then
+    Result := BinarySearchRecursive(Values, Key, Middle + 1, Right)
+  else
+    Result := BinarySearchRecursive(Values, Key, Left, Middle);
+end;
+
 var
   Values: array of Integer;
-  Count, QueryCount, Key, I: Integer;
+  Count, QueryCount, Key, Index, I: Integer;
 begin
   Read(Count, QueryCount);
   SetLength(Values, Count);
@@ -39,6 +59,9 @@ begin
   for I := 1 to QueryCount do
   begin
     Read(Key);
-    WriteLn(BinarySearch(Values, Key));
+    Index := BinarySearch(Values, Key);
+    // Obie wersje muszą wskazać ten sam indeks.
+    Assert(Index = BinarySearchRecursive(Values, Key, 0, Count));
+    WriteLn(Index);
   end;
 end.

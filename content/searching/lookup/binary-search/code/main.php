@@ -21,6 +21,27 @@ function binarySearch(array $values, int $key): int
     return $left < count($values) && $values[$left] === $key ? $left : -1;
 }
 
+/**
+ * Niezbadany przedział to [$left, $right), na początku cała tablica.
+ *
+ * @param list<int> $values
+ */
+function binarySearchRecursive(
+    array $values,
+    int $key,
+    int $left,
+    int $right,
+): int {
+    if ($left === $right) {
+        return $left < count($values) && $values[$left] === $key ? $left : -1;
+    }
+    $middle = intdiv($left + $right, 2);
+    if ($values[$middle] < $key) {
+        return binarySearchRecursive($values, $key, $middle + 1, $right);
+    }
+    return binarySearchRecursive($values, $key, $left, $middle);
+}
+
 function main(): void
 {
     $tokens = preg_split('/\s+/', trim(stream_get_contents(STDIN)));
@@ -28,7 +49,12 @@ function main(): void
     [$count, $queryCount] = $numbers;
     $values = array_slice($numbers, 2, $count);
     foreach (array_slice($numbers, 2 + $count, $queryCount) as $key) {
-        echo binarySearch($values, $key), PHP_EOL;
+        $index = binarySearch($values, $key);
+        // Obie wersje muszą wskazać ten sam indeks.
+        if ($index !== binarySearchRecursive($values, $key, 0, $count)) {
+            throw new LogicException("Index mismatch for key $key");
+        }
+        echo $index, PHP_EOL;
     }
 }
 

@@ -17,10 +17,32 @@ def binary_search(values, key)
   left < values.size && values[left] == key ? left : -1
 end
 
+# Niezbadany przedział to [left, right), na początku cała tablica.
+def binary_search_recursive(values, key, left = 0, right = values.size)
+  if left == right
+    return left < values.size && values[left] == key ? left : -1
+  end
+
+  middle = (left + right) / 2
+  if values[middle] < key
+    binary_search_recursive(values, key, middle + 1, right)
+  else
+    binary_search_recursive(values, key, left, middle)
+  end
+end
+
 def main
   count, query_count, *numbers = $stdin.read.split.map(&:to_i)
   values = numbers.shift(count)
-  numbers.first(query_count).each { |key| puts binary_search(values, key) }
+  numbers.first(query_count).each do |key|
+    index = binary_search(values, key)
+    # Obie wersje muszą wskazać ten sam indeks.
+    if index != binary_search_recursive(values, key)
+      raise "Index mismatch for key #{key}"
+    end
+
+    puts index
+  end
 end
 
 main if __FILE__ == $PROGRAM_NAME

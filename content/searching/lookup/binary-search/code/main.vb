@@ -23,6 +23,19 @@ Module Program
         Return If(left < values.Length AndAlso values(left) = key, left, -1)
     End Function
 
+    ' Niezbadany przedział to [left, right), na początku cała tablica.
+    Function BinarySearchRecursive(values As Integer(), key As Integer,
+                                   left As Integer, right As Integer) As Integer
+        If left = right Then
+            Return If(left < values.Length AndAlso values(left) = key, left, -1)
+        End If
+        Dim middle As Integer = left + (right - left) \ 2
+        If values(middle) < key Then
+            Return BinarySearchRecursive(values, key, middle + 1, right)
+        End If
+        Return BinarySearchRecursive(values, key, left, middle)
+    End Function
+
     Sub Main()
         CultureInfo.CurrentCulture = CultureInfo.InvariantCulture
         Dim tokens As String() = Console.In.ReadToEnd().Split(
@@ -36,7 +49,13 @@ Module Program
 
         For i As Integer = 0 To queryCount - 1
             Dim key As Integer = Integer.Parse(tokens(2 + count + i))
-            Console.WriteLine(BinarySearch(values, key))
+            Dim index As Integer = BinarySearch(values, key)
+            ' Obie wersje muszą wskazać ten sam indeks.
+            If index <> BinarySearchRecursive(values, key, 0, count) Then
+                Throw New InvalidOperationException(
+                    $"Index mismatch for key {key}")
+            End If
+            Console.WriteLine(index)
         Next
     End Sub
 End Module
