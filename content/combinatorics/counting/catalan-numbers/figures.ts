@@ -2,6 +2,7 @@ import {
   ORIGIN,
   addCaption,
   addLegend,
+  drawFlowchart,
   drawLine,
   drawPlot,
   drawPolygon,
@@ -139,6 +140,20 @@ function drawTriangulation([base, ...others]: Triangle[]): Drawing {
     `${apex - first - 1} + ${last - apex - 1}`,
   );
 }
+
+export const flowchart = drawFlowchart([
+  {input: 'n'},
+  'C[0] ← 1\nm ← 1',
+  {
+    while: 'm ≤ n',
+    do: [
+      's ← 0\ni ← 0',
+      {while: 'i < m', do: ['s ← s + C[i] · C[m − 1 − i]\ni ← i + 1']},
+      'C[m] ← s\nm ← m + 1',
+    ],
+  },
+  {output: 'C'},
+]);
 
 export const paths = addLegend(
   stackVertically(

@@ -2,6 +2,7 @@ import {
   ORIGIN,
   addCaption,
   drawCircle,
+  drawFlowchart,
   drawText,
   drawTree,
   overlay,
@@ -121,6 +122,25 @@ export const corrections = stackHorizontally(
     ),
   ),
   {gap: 8},
+);
+
+export const flowchart = drawFlowchart(
+  [
+    's ← 0\ni ← p',
+    {
+      while: 'i < k',
+      do: [
+        'w ← NWW(m, a[i])',
+        {
+          if: 'w ≤ n',
+          then: ['s ← s + n div w', {call: 's ← s − zlicz(i + 1, w)'}],
+        },
+        'i ← i + 1',
+      ],
+    },
+    {return: 's'},
+  ],
+  {start: 'zlicz(p, m)'},
 );
 
 export const callTree = drawCallTree();

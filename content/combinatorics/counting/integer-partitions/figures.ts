@@ -4,6 +4,7 @@ import {
   addLegend,
   drawBeforeAfter,
   drawCircle,
+  drawFlowchart,
   drawGrid,
   overlay,
   wrapDrawings,
@@ -113,6 +114,20 @@ export const diagrams = wrapDrawings(
   ),
   {gap: 32, rowGap: 18, align: 'start'},
 );
+
+export const flowchart = drawFlowchart([
+  {input: 'n'},
+  'w[0..n] ← same zera\nw[0] ← 1\nk ← 1',
+  {
+    while: 'k ≤ n',
+    do: [
+      's ← k',
+      {while: 's ≤ n', do: ['w[s] ← w[s] + w[s − k]\ns ← s + 1']},
+      'k ← k + 1',
+    ],
+  },
+  {output: 'w[n]'},
+]);
 
 export const table = drawCountTable();
 

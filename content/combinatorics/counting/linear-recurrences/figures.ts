@@ -1,6 +1,7 @@
 import {
   ORIGIN,
   drawBrace,
+  drawFlowchart,
   drawMatrix,
   drawRect,
   drawSteps,
@@ -139,5 +140,18 @@ export const transition = drawProduct(
     tones: row => (row === 3 ? 'success' : 'primary'),
   }),
 );
+
+export const flowchart = drawFlowchart([
+  {input: 'c, a, n, m'},
+  'P ← macierz przejścia\nv ← a[0..k − 1] mod m',
+  {
+    while: 'n > 0',
+    do: [
+      {if: 'n mod 2 = 1', then: ['v ← P · v mod m']},
+      'P ← P · P mod m\nn ← n div 2',
+    ],
+  },
+  {output: 'v[0]'},
+]);
 
 export const trace = drawTrace(13);

@@ -2,6 +2,7 @@ import {
   addTitle,
   arrangeInGrid,
   connectBoxes,
+  drawFlowchart,
   drawLabel,
   drawText,
   drawTextBox,
@@ -145,5 +146,19 @@ function drawStirlingTable(): Drawing {
 }
 
 export const lastElement = drawLastElementCases();
+
+export const flowchart = drawFlowchart([
+  {input: 'n'},
+  'S[0..n] ← same zera\nS[0] ← 1\ni ← 1',
+  {
+    while: 'i ≤ n',
+    do: [
+      'k ← i',
+      {while: 'k ≥ 1', do: ['S[k] ← S[k − 1] + k · S[k]\nk ← k − 1']},
+      'S[0] ← 0\ni ← i + 1',
+    ],
+  },
+  {output: 'S'},
+]);
 
 export const table = drawStirlingTable();

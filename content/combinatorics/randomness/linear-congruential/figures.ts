@@ -1,6 +1,7 @@
 import {
   addLegend,
   addTitle,
+  drawFlowchart,
   drawGraph,
   drawGrid,
   drawPlot,
@@ -101,6 +102,12 @@ function drawLattice(multiplier: number): Drawing {
     `a = ${multiplier}`,
   );
 }
+
+export const flowchart = drawFlowchart([
+  {input: 'n, a, c, m, ziarno'},
+  'x ← ziarno',
+  {for: 'i', from: 1, to: 'n', do: ['x ← (a · x + c) mod m', {output: 'x'}]},
+]);
 
 export const stateGraphs = addLegend(
   stackVertically([drawCycles(5), drawCycles(7)], {gap: 18}),

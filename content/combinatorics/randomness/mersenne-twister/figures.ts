@@ -1,6 +1,7 @@
 import {
   addLegend,
   drawBits,
+  drawFlowchart,
   drawPlot,
   drawSteps,
   formatBits,
@@ -146,6 +147,16 @@ function drawSparseState(): Drawing {
     ],
   );
 }
+
+export const flowchart = drawFlowchart(
+  [
+    {if: 'p = 624', then: [{call: 'odśwież()'}]},
+    'y ← x[p]\np ← p + 1',
+    'y ← y xor (y >> 11)\ny ← y xor ((y << 7) and 0x9D2C5680)\ny ← y xor ((y << 15) and 0xEFC60000)\ny ← y xor (y >> 18)',
+    {return: 'y'},
+  ],
+  {start: 'losuj()'},
+);
 
 export const firstTwist = drawFirstTwist();
 

@@ -1,6 +1,7 @@
 import {
   addLegend,
   drawArrayRows,
+  drawFlowchart,
   drawTable,
   type ArrayRow,
   type CellTone,
@@ -78,6 +79,24 @@ function createProbabilityRow(seenCount: number): string[] {
     formatProbability(CAPACITY, STREAM.length),
   ];
 }
+
+export const flowchart = drawFlowchart([
+  {input: 'k'},
+  't ← 0',
+  {
+    while: 'są dane w S',
+    do: [
+      {input: 'x'},
+      't ← t + 1',
+      {
+        if: 't ≤ k',
+        then: ['r[t − 1] ← x'],
+        else: ['j ← losuj(t)', {if: 'j < k', then: ['r[j] ← x']}],
+      },
+    ],
+  },
+  {output: 'r'},
+]);
 
 export const trace = addLegend(
   drawArrayRows([

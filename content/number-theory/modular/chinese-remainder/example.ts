@@ -161,7 +161,7 @@ export default defineExample({
   pseudocode: [
     '(x, M) ← (0, 1)',
     'dla każdej pary (a, m) wykonuj',
-    '  (g, u) ← euklides(M, m)',
+    '  (g, u) ← Euklides(M, m)',
     '  d ← (a − x) mod m',
     '  jeżeli d mod g ≠ 0 to',
     '    zwróć brak',

@@ -1,5 +1,6 @@
 import {
   drawArrayRows,
+  drawFlowchart,
   drawGrid,
   drawSteps,
   drawTimeline,
@@ -101,6 +102,20 @@ export const residueGrids = stackVertically(
   [drawResidueGrid(4, 5), drawResidueGrid(4, 6)],
   {gap: 20, align: 'start'},
 );
+
+export const flowchart = drawFlowchart([
+  {input: 'a, m, n'},
+  'x ← 0\nM ← 1\ni ← 0',
+  {
+    while: 'i < n',
+    do: [
+      '(g, u) ← Euklides(M, m[i])\nd ← (a[i] − x) mod m[i]',
+      {if: 'd mod g ≠ 0', then: [{output: 'BRAK'}, {stop: true}]},
+      't ← m[i] div g\nk ← (u · (d div g)) mod t\nx ← x + k · M\nM ← M · t\ni ← i + 1',
+    ],
+  },
+  {output: 'x, M'},
+]);
 
 export const merges = drawSteps(
   [...mergeCongruences(WORKED_EXAMPLE)].slice(1).map(merge => ({

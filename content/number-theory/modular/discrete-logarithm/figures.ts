@@ -4,6 +4,7 @@ import {
   drawArrow,
   drawBrace,
   drawCircle,
+  drawFlowchart,
   drawLine,
   drawPlot,
   drawText,
@@ -143,6 +144,22 @@ function drawJumps({babySteps, giantSteps, matchIndex}: Trace): Drawing {
 }
 
 export const powers = drawPowers();
+
+export const flowchart = drawFlowchart([
+  {input: 'a, b, m'},
+  {if: 'b = 1 mod m', then: [{output: '0'}, {stop: true}]},
+  'n ← ⌊√m⌋ + 1\nT ← pusta tablica\n(s, j) ← (1, 0)',
+  {while: 'j < n', do: ['T[(b · s) mod m] ← j\ns ← (s · a) mod m\nj ← j + 1']},
+  '(w, i) ← (1, 0)',
+  {
+    while: 'i < n',
+    do: [
+      'i ← i + 1\nw ← (w · s) mod m',
+      {if: 'T ma klucz w', then: [{output: 'i · n − T[w]'}, {stop: true}]},
+    ],
+  },
+  {output: 'BRAK'},
+]);
 
 export const meeting = drawMeeting(trace);
 

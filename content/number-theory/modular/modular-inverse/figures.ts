@@ -4,6 +4,7 @@ import {
   drawArray,
   drawArrow,
   drawCircle,
+  drawFlowchart,
   drawTable,
   drawText,
   formatCellValue,
@@ -106,6 +107,17 @@ function drawInverseTable(prime: number, current: number): Drawing {
 export const wheels = stackHorizontally([drawWheel(3), drawWheel(4)], {
   gap: 24,
 });
+
+export const flowchart = drawFlowchart([
+  {input: 'a, m'},
+  '(r, s) ← (m, a mod m)\n(x, y) ← (0, 1)',
+  {
+    while: 's ≠ 0',
+    do: ['q ← r div s\n(r, s) ← (s, r − q · s)\n(x, y) ← (y, x − q · y)'],
+  },
+  {if: 'r ≠ 1', then: [{output: 'BRAK'}, {stop: true}]},
+  {output: 'x mod m'},
+]);
 
 export const trace = drawTrace(7, 26);
 

@@ -1,5 +1,6 @@
 import {
   addLegend,
+  drawFlowchart,
   drawGraph,
   drawGrid,
   drawTable,
@@ -119,5 +120,18 @@ function drawTrace(): Drawing {
 export const orders = drawOrders(13);
 
 export const divisors = drawDivisors();
+
+export const flowchart = drawFlowchart([
+  {input: 'p'},
+  'Q ← dzielniki pierwsze p − 1\ng ← 1\ni ← 0',
+  {
+    while: 'i < rozmiar Q',
+    do: [
+      'e ← (p − 1) div Q[i]\nr ← potęga_mod(g, e, p)',
+      {if: 'r = 1', then: ['g ← g + 1\ni ← 0'], else: ['i ← i + 1']},
+    ],
+  },
+  {output: 'g'},
+]);
 
 export const trace = drawTrace();

@@ -3,6 +3,7 @@ import {
   addCaption,
   addLegend,
   drawCircle,
+  drawFlowchart,
   drawGrid,
   drawPolygon,
   drawText,
@@ -104,5 +105,22 @@ function drawSieve(limit: number): Drawing {
 export const stars = stackHorizontally([drawStar(5), drawStar(8)], {gap: 24});
 
 export const elimination = drawElimination(60);
+
+export const flowchart = drawFlowchart([
+  {input: 'n'},
+  'w ← n\np ← 2',
+  {
+    while: 'p · p ≤ n',
+    do: [
+      {
+        if: 'n mod p = 0',
+        then: ['w ← w − w div p', {while: 'n mod p = 0', do: ['n ← n div p']}],
+      },
+      'p ← p + 1',
+    ],
+  },
+  {if: 'n > 1', then: ['w ← w − w div n']},
+  {output: 'w'},
+]);
 
 export const sieve = drawSieve(12);

@@ -1,4 +1,10 @@
-import {addLegend, drawArrayRows, drawGrid, type Drawing} from '@kit';
+import {
+  addLegend,
+  drawArrayRows,
+  drawFlowchart,
+  drawGrid,
+  type Drawing,
+} from '@kit';
 
 const COLUMN_COUNT = 10;
 
@@ -39,5 +45,22 @@ function drawBases(n: number): Drawing {
 }
 
 export const permutation = drawPermutation(7, 3);
+
+export const flowchart = drawFlowchart(
+  [
+    {if: 'n < 4', then: [{return: 'n > 1'}]},
+    {
+      for: 'i',
+      from: 1,
+      to: 'k',
+      do: [
+        'a ← losowa od 2 do n − 2\nr ← potęga(a, n − 1, n)',
+        {if: 'r ≠ 1', then: [{return: 'fałsz'}]},
+      ],
+    },
+    {return: 'prawda'},
+  ],
+  {start: 'Fermat(n, k)'},
+);
 
 export const bases = drawBases(91);

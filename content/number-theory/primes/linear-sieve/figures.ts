@@ -2,6 +2,7 @@ import {
   addCaption,
   addLegend,
   drawArray,
+  drawFlowchart,
   drawGrid,
   type CellTone,
   type Drawing,
@@ -74,6 +75,28 @@ function drawFactorization(value: number): Drawing {
   });
   return addCaption(table, `${value} = ${factors.join(' · ')}`);
 }
+
+export const flowchart = drawFlowchart([
+  {input: 'n'},
+  'd[0..n] ← 0\nP ← pusta lista\ni ← 2',
+  {
+    while: 'i ≤ n',
+    do: [
+      {if: 'd[i] = 0', then: ['d[i] ← i\ndopisz i do P']},
+      'j ← 0',
+      {
+        while: 'j < długość P',
+        do: [
+          'p ← P[j]',
+          {if: 'p > d[i] lub\np · i > n', then: [{break: true}]},
+          'd[p · i] ← p\nj ← j + 1',
+        ],
+      },
+      'i ← i + 1',
+    ],
+  },
+  {output: 'P, d'},
+]);
 
 export const products = drawProducts();
 

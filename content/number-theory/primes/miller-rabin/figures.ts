@@ -2,6 +2,7 @@ import {
   addLegend,
   drawArray,
   drawBarChart,
+  drawFlowchart,
   drawTable,
   stackVertically,
   type CellTone,
@@ -89,6 +90,25 @@ function drawLiarShares(
 }
 
 export const sequences = drawSequences();
+
+export const flowchart = drawFlowchart(
+  [
+    'd ← n − 1\ns ← 0',
+    {while: 'd mod 2 = 0', do: ['d ← d div 2\ns ← s + 1']},
+    'x ← potęga(a, d, n)',
+    {if: 'x = 1', then: [{return: 'fałsz'}]},
+    'i ← 1',
+    {
+      while: 'i ≤ s',
+      do: [
+        {if: 'x = n − 1', then: [{return: 'fałsz'}]},
+        'x ← x · x mod n\ni ← i + 1',
+      ],
+    },
+    {return: 'prawda'},
+  ],
+  {start: 'świadek(a, n)'},
+);
 
 export const trace = drawTrace(2, 561);
 

@@ -2,6 +2,7 @@ import {
   ORIGIN,
   addLegend,
   drawArray,
+  drawFlowchart,
   drawPlane,
   drawSteps,
   formatCellValue,
@@ -53,6 +54,27 @@ function drawPass({divisor, multiples, values}: SievePass): Drawing {
 }
 
 export const lattice = drawLattice();
+
+export const flowchart = drawFlowchart([
+  {input: 'n'},
+  'znak ← 1\np ← 2',
+  {
+    while: 'p · p ≤ n',
+    do: [
+      {
+        if: 'n mod p = 0',
+        then: [
+          'n ← n div p',
+          {if: 'n mod p = 0', then: [{output: '0'}, {stop: true}]},
+          'znak ← −znak',
+        ],
+      },
+      'p ← p + 1',
+    ],
+  },
+  {if: 'n > 1', then: ['znak ← −znak']},
+  {output: 'znak'},
+]);
 
 export const sieve = addLegend(
   drawSteps(

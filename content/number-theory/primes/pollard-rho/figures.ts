@@ -1,5 +1,6 @@
 import {
   ORIGIN,
+  drawFlowchart,
   drawGraph,
   drawPlot,
   drawTable,
@@ -83,6 +84,25 @@ function measureMeanStepCount(minPrime: number): number {
 }
 
 export const rho = drawRho();
+
+export const flowchart = drawFlowchart([
+  {input: 'n'},
+  {if: 'n mod 2 = 0', then: [{output: '2'}, {stop: true}]},
+  'c ← 1',
+  {
+    repeat: [
+      'x ← 2\ny ← 2',
+      {
+        repeat: [
+          'x ← (x² + c) mod n\ny ← (y² + c) mod n\ny ← (y² + c) mod n\nd ← NWD(|x − y|, n)',
+        ],
+        until: 'd > 1',
+      },
+      {if: 'd < n', then: [{output: 'd'}, {stop: true}]},
+      'c ← c + 1',
+    ],
+  },
+]);
 
 export const trace = drawTable(
   steps.map(({x, y, divisor}, index) => [

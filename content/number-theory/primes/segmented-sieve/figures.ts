@@ -1,4 +1,4 @@
-import {addLegend, drawArray, type Drawing} from '@kit';
+import {addLegend, drawArray, drawFlowchart, type Drawing} from '@kit';
 
 const LEFT = 100;
 const RIGHT = 129;
@@ -47,6 +47,19 @@ function drawResult(): Drawing {
     {tone: 'muted', label: 'wykreślona'},
   ]);
 }
+
+export const flowchart = drawFlowchart([
+  {input: 'ℓ, r, P'},
+  't[0..r − ℓ] ← prawda\nj ← 0',
+  {
+    while: 'j < długość P',
+    do: [
+      'p ← P[j]\nj ← j + 1\nm ← ((ℓ + p − 1) div p) · p\nm ← max(m, p · p)',
+      {while: 'm ≤ r', do: ['t[m − ℓ] ← fałsz\nm ← m + p']},
+    ],
+  },
+  {output: 'liczby niewykreślone'},
+]);
 
 export const offsets = drawOffsets(7);
 
