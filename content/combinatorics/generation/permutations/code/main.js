@@ -18,8 +18,13 @@ function advancePermutation(values) {
   const j = values.findLastIndex(value => value > values[i]);
   [values[i], values[j]] = [values[j], values[i]];
   // Końcówka nadal jest nierosnąca, więc odwrócenie ją sortuje.
-  const suffix = values.splice(i + 1);
-  values.push(...suffix.reverse());
+  let left = i + 1;
+  let right = values.length - 1;
+  while (left < right) {
+    [values[left], values[right]] = [values[right], values[left]];
+    left++;
+    right--;
+  }
   return true;
 }
 

@@ -25,8 +25,13 @@ function advancePermutation(array &$values): bool
     }
     [$values[$i], $values[$j]] = [$values[$j], $values[$i]];
     // Końcówka nadal jest nierosnąca, więc odwrócenie ją sortuje.
-    $suffix = array_splice($values, $i + 1);
-    array_push($values, ...array_reverse($suffix));
+    $left = $i + 1;
+    $right = count($values) - 1;
+    while ($left < $right) {
+        [$values[$left], $values[$right]] = [$values[$right], $values[$left]];
+        $left++;
+        $right--;
+    }
     return true;
 }
 

@@ -2,7 +2,6 @@
 # Wejście: n, a potem n liczb, które mogą się powtarzać.
 # Wyjście: różne permutacje, po jednej w wierszu, a na końcu ich liczba.
 import sys
-from collections.abc import Iterator
 
 
 def advance_permutation(values: list[int]) -> bool:
@@ -18,23 +17,23 @@ def advance_permutation(values: list[int]) -> bool:
         j -= 1
     values[i], values[j] = values[j], values[i]
     # Końcówka nadal jest nierosnąca, więc odwrócenie ją sortuje.
-    values[i + 1 :] = reversed(values[i + 1 :])
+    left, right = i + 1, len(values) - 1
+    while left < right:
+        values[left], values[right] = values[right], values[left]
+        left += 1
+        right -= 1
     return True
 
 
-def generate_permutations(values: list[int]) -> Iterator[tuple[int, ...]]:
-    permutation = sorted(values)
-    yield tuple(permutation)
-    while advance_permutation(permutation):
-        yield tuple(permutation)
-
-
 def main() -> None:
-    n, *values = map(int, sys.stdin.read().split())
+    n, *numbers = map(int, sys.stdin.read().split())
+    values = sorted(numbers[:n])
     permutation_count = 0
-    for permutation in generate_permutations(values[:n]):
-        print(*permutation)
+    while True:
+        print(*values)
         permutation_count += 1
+        if not advance_permutation(values):
+            break
     print(permutation_count)
 
 

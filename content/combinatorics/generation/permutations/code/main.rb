@@ -12,7 +12,13 @@ def advance_permutation(values)
   j = values.rindex { |value| value > values[i] }
   values[i], values[j] = values[j], values[i]
   # Końcówka nadal jest nierosnąca, więc odwrócenie ją sortuje.
-  values[(i + 1)..] = values[(i + 1)..].reverse
+  left = i + 1
+  right = values.size - 1
+  while left < right
+    values[left], values[right] = values[right], values[left]
+    left += 1
+    right -= 1
+  end
   true
 end
 
