@@ -7,7 +7,7 @@ import {
 } from './renderContext';
 
 const ARTICLE_SCHEME = 'article:';
-const LEADING_PUNCTUATION = /^[.,;:]+/;
+const LEADING_PUNCTUATION = /^[.,;:?!]+/;
 const SPACE_AFTER_ONE_LETTER_WORD = /(?<=(?:^|[\s(„])[aiouwz]) /gi;
 const NO_BREAK_SPACE = '\u00A0';
 /** Stands for a formula or code span, so that `$i$` is not taken for a word. */

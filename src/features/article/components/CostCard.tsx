@@ -18,7 +18,10 @@ export function CostCard({costs}: {costs: Cost[]}): ReactElement {
       style={[styles.card, {backgroundColor}]}>
       {costs.map(({label, formulaId}) => (
         <View key={label} style={styles.cost}>
-          <AppText variant="secondary" color="textSecondary">
+          <AppText
+            variant="secondary"
+            color="textSecondary"
+            style={styles.label}>
             {label}
           </AppText>
           <FormulaImage formulaId={formulaId} fontSize={FONT_SIZE} />
@@ -35,11 +38,12 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     borderRadius: RADIUS.card,
   },
+  label: {flexGrow: 1},
   cost: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
+    justifyContent: 'flex-end',
     columnGap: SPACING.md,
   },
 });
