@@ -120,11 +120,9 @@ export default defineExample({
           ? 'Plansza jest pusta. Dotknij kilku sąsiednich pól, aby je ożywić.'
           : `Układ początkowy ma ${formatCount(population, 'żywą komórkę', 'żywe komórki', 'żywych komórek')}.`,
     };
-    for (
-      let generation = 1;
-      generation <= generationCount && population > 0;
-      generation++
-    ) {
+    // An empty board also gets generation 1. If its first step were the last,
+    // the player would answer a tap with the final generation.
+    for (let generation = 1; generation <= generationCount; generation++) {
       state.generation = generation;
       state.previous = state.board;
       state.board = computeNextGeneration(state.previous, isTorus);
@@ -137,10 +135,13 @@ export default defineExample({
         line: [5, 6, 7, 8, 9, 10],
         counters: {Pokolenie: generation, Żywe: population},
         message:
-          lastOccurrence === undefined
+          lastOccurrence === undefined || population === 0
             ? describeChange(state)
             : describeRepetition(generation, lastOccurrence),
       };
+      if (population === 0) {
+        break;
+      }
     }
   },
   draw({board, previous}, stage) {

@@ -72,6 +72,8 @@ function createRandomPositions(maxSize: number): number[][] {
   );
 }
 
+const largeSizes = random.integers(1000, 20_000, 30_000);
+
 export default defineCases({
   input:
     'W pierwszym wierszu zasady: liczba $k$ i $k$ dodatnich liczb, które mówią, ile zapałek wolno zabrać. Samo `0` oznacza zwykły Nim, a `3 1 3 4` grę z ruchami 1, 3, 4. W drugim liczba pozycji $q$, a w każdym następnym $n$ oraz $n$ wielkości stosów: do $10^9$ w zwykłym Nim i do $10^6$ w pozostałych grach.',
@@ -96,6 +98,7 @@ export default defineCases({
       [[], [0], [1], [7], [4, 4], [1, 1, 1, 1, 1]],
     ),
     createCase('no legal move', [5], [[], [0, 0], [4, 3, 1]]),
+    createCase('subtraction game without piles', [1, 2], [[]]),
     createCase('random Nim positions', [], createRandomPositions(15)),
     createCase(
       'unsorted and repeated counts',
@@ -117,9 +120,14 @@ export default defineCases({
     },
     // With counts 1 to 3, the only winning move leaves a multiple of 4.
     {
-      name: 'large Grundy table',
-      input: formatInput([1, 2, 3], [[21], [30000], [30003]]),
-      expected: formatLines([[0, 1], 'BRAK', [0, 3]]),
+      name: '1000 positions share one large Grundy table',
+      input: formatInput(
+        [1, 2, 3],
+        largeSizes.map(size => [size]),
+      ),
+      expected: formatLines(
+        largeSizes.map(size => (size % 4 === 0 ? 'BRAK' : [0, size % 4])),
+      ),
     },
   ],
 });

@@ -31,7 +31,7 @@ const POINT_LIMITS = {x: [0, 12], y: [0, 8], distinct: true} as const;
 const plane = createPlane({x: [-0.5, 12.5], y: [-0.5, 8.5]});
 
 function formatCenter({x, y}: Point, cluster: number): string {
-  return `c_{${cluster}} = (${formatDecimal(x, 2)}; ${formatDecimal(y, 2)})`;
+  return `c_{${cluster}}\u00a0=\u00a0(${formatDecimal(x, 2)};\u00a0${formatDecimal(y, 2)})`;
 }
 
 function describeAssignment({
@@ -147,6 +147,7 @@ export default defineExample({
   },
   draw(state, stage) {
     const {editedField, centers: initialCenters} = stage.input;
+    const otherField = editedField === 'points' ? 'centers' : 'points';
     return addCaption(
       overlay(
         drawPlane(plane, [
@@ -159,11 +160,15 @@ export default defineExample({
           ...createMoveMarks(state),
           ...createClusterMarks(state, {isCompact: false}),
         ]),
+        // The last target takes the touches. The first only keeps the form
+        // from showing a second plane for `otherField`.
+        stage.editPoints(otherField, plane.toDrawing),
         stage.editPoints(editedField, plane.toDrawing),
       ),
       '● punkt, ○ środek skupienia',
     );
   },
+  hint: 'Dotykiem przesuwasz, dodajesz i usuwasz punkty albo środki, zależnie od wyboru poniżej.',
   programs: {
     parseInput(text) {
       const [count, dimension, , ...coordinates] = readNumbers(text);

@@ -53,6 +53,10 @@ function createRandomRows(
   ]);
 }
 
+const sortedRows = [7, 3].flatMap(label =>
+  random.array(30_000, feature => [feature, label]),
+);
+
 export default defineCases({
   input:
     'Liczby $n$, $d$, $k$ i $q$, przy czym $1 \\le k \\le n$ oraz $1 \\le d \\le 1000$. Potem $n$ przykładów: $d$ cech całkowitych od $-10^6$ do $10^6$ i etykieta od 0 do 99. Na końcu $q$ zapytań po $d$ cech. W przykładzie 0, 1 i 2 oznaczają rozmiary S, M i L.',
@@ -114,5 +118,11 @@ export default defineCases({
       createRandomRows(500, 6, 1e6),
       random.array(40, () => random.integers(6, -1e6, 1e6)),
     ),
+    // The neighbors of 0 are the rows (0, 7), (0, 3) and (1, 7).
+    {
+      name: 'two classes, each sorted by distance',
+      input: formatLines([[sortedRows.length, 1, 3, 1], ...sortedRows, 0]),
+      expected: '7\n',
+    },
   ],
 });

@@ -82,7 +82,7 @@ export default defineCases({
   input:
     'Liczby $n$, $c$ i $q$. Potem $n$ przykładów: numer klasy od 0 do $c - 1$ i tekst, a na końcu $q$ tekstów do oceny. Tekst to liczba słów i same słowa, każde najwyżej z 30 liter od `a` do `z`. Każda klasa musi mieć przykład. W przykładowych danych klasa 1 oznacza spam.',
   output:
-    'Dla każdego ocenianego tekstu wiersz z numerem wybranej klasy i prawdopodobieństwami wszystkich klas, z czterema cyframi po kropce.',
+    'Dla każdego ocenianego tekstu wiersz z numerem wybranej klasy i prawdopodobieństwami wszystkich klas, z czterema cyframi po kropce. Przy remisie program może wybrać dowolną z najlepszych klas.',
   tolerance: 1e-4,
   cases: [
     createCase(
@@ -114,6 +114,17 @@ export default defineCases({
       [splitTexts('tak tak tak nie'), splitTexts('tak nie nie')],
       splitTexts('tak nie', 'tak tak tak nie'),
     ),
+    {
+      ...createCase(
+        'either class may win a tie',
+        [splitTexts('a a b'), splitTexts('a b b')],
+        splitTexts('a a b b'),
+      ),
+      check: ({output}) =>
+        /^[01] 0\.5000 0\.5000$/.test(output)
+          ? null
+          : 'Expected label 0 or 1, and two probabilities of 0.5000.',
+    },
     createCase(
       'long query that underflows a plain product',
       [splitTexts('a a b'), splitTexts('a b b')],

@@ -193,16 +193,23 @@ export default defineExample({
       };
     }
   },
-  draw: (state, stage) =>
-    addCaption(
+  draw(state, stage) {
+    const {editedField} = stage.input;
+    const otherField = editedField === 'positives' ? 'negatives' : 'positives';
+    return addCaption(
       overlay(
         drawPlane(plane, [...AXIS_MARKS, ...createStateMarks(state)]),
         drawLabel('x_{1}', plane.frame, 'right'),
         drawLabel('x_{2}', plane.frame, 'top'),
-        stage.editPoints(stage.input.editedField, plane.toDrawing),
+        // The last target takes the touches. The first only keeps the form
+        // from showing a second plane for `otherField`.
+        stage.editPoints(otherField, plane.toDrawing),
+        stage.editPoints(editedField, plane.toDrawing),
       ),
       '● klasa +1, ○ klasa −1',
-    ),
+    );
+  },
+  hint: 'Dotykiem przesuwasz, dodajesz i usuwasz punkty klasy wybranej poniżej.',
   legend: {primary: 'suma dodatnia', success: 'dobry znak', danger: 'błąd'},
   programs: {
     parseInput(text) {

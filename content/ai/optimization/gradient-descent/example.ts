@@ -101,6 +101,7 @@ export default defineExample({
     }),
     start: definePointsField({
       label: 'Punkt startowy',
+      hint: 'Dwie liczby: x od −4,5 do 4,5 oraz y od −2,5 do 2,5.',
       default: [SAMPLE_START],
       x: [-4.5, 4.5],
       y: [-2.5, 2.5],

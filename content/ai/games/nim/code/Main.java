@@ -35,9 +35,8 @@ public class Main {
         return grundy;
     }
 
-    static Optional<Move> findGrundyMove(int[] piles, int[] allowedCounts) {
-        int maxSize = Arrays.stream(piles).max().orElse(0);
-        int[] grundy = computeGrundyNumbers(allowedCounts, maxSize);
+    static Optional<Move> findGrundyMove(int[] piles, int[] allowedCounts,
+                                         int[] grundy) {
         // Gramy w Nim na liczbach Grundy'ego, potem szukamy prawdziwego ruchu.
         int[] values = Arrays.stream(piles).map(size -> grundy[size]).toArray();
         return findNimMove(values).map(nimMove -> {
@@ -69,12 +68,17 @@ public class Main {
     public static void main(String[] args) {
         Scanner scanner = new Scanner(System.in);
         int[] allowedCounts = readList(scanner);
-        int q = scanner.nextInt();
-        for (int i = 0; i < q; i++) {
-            int[] piles = readList(scanner);
-            Optional<Move> move = allowedCounts.length == 0
-                                      ? findNimMove(piles)
-                                      : findGrundyMove(piles, allowedCounts);
+        boolean isNim = allowedCounts.length == 0;
+        int[][] positions = new int[scanner.nextInt()][];
+        Arrays.setAll(positions, i -> readList(scanner));
+        var sizes = Arrays.stream(positions).flatMapToInt(Arrays::stream);
+        // Jedna tablica służy wszystkim pozycjom. Nim jej nie potrzebuje.
+        int maxSize = isNim ? 0 : sizes.max().orElse(0);
+        int[] grundy = computeGrundyNumbers(allowedCounts, maxSize);
+        for (int[] piles : positions) {
+            Optional<Move> move =
+                isNim ? findNimMove(piles)
+                      : findGrundyMove(piles, allowedCounts, grundy);
             System.out.println(move.map(Main::formatMove).orElse("BRAK"));
         }
     }

@@ -57,13 +57,8 @@ int *compute_grundy_numbers(const int *allowed_counts, int k, int max_size) {
     return grundy;
 }
 
-Move find_grundy_move(const int *piles, int n, const int *allowed_counts,
-                      int k) {
-    int max_size = 0;
-    for (int i = 0; i < n; i++) {
-        max_size = piles[i] > max_size ? piles[i] : max_size;
-    }
-    int *grundy = compute_grundy_numbers(allowed_counts, k, max_size);
+Move find_grundy_move(const int *piles, int n, const int *allowed_counts, int k,
+                      const int *grundy) {
     // Gramy w Nim na liczbach Grundy'ego, a potem szukamy prawdziwego ruchu.
     int *values = allocate_array(n, sizeof *values);
     for (int i = 0; i < n; i++) {
@@ -83,8 +78,23 @@ Move find_grundy_move(const int *piles, int n, const int *allowed_counts,
         }
     }
     free(values);
-    free(grundy);
     return move;
+}
+
+typedef struct {
+    int pile_count;
+    int *piles;
+} Position;
+
+static int find_max_size(const Position *positions, int q) {
+    int max_size = 0;
+    for (int i = 0; i < q; i++) {
+        for (int j = 0; j < positions[i].pile_count; j++) {
+            int size = positions[i].piles[j];
+            max_size = size > max_size ? size : max_size;
+        }
+    }
+    return max_size;
 }
 
 static int read_number(void) {
@@ -107,11 +117,20 @@ int main(void) {
     int k = read_number();
     int *allowed_counts = read_list(k);
     int q = read_number();
+    Position *positions = allocate_array(q, sizeof *positions);
     for (int i = 0; i < q; i++) {
         int n = read_number();
-        int *piles = read_list(n);
-        Move move = k == 0 ? find_nim_move(piles, n)
-                           : find_grundy_move(piles, n, allowed_counts, k);
+        positions[i] = (Position){n, read_list(n)};
+    }
+    // Jedna tablica służy wszystkim pozycjom. Nim jej nie potrzebuje.
+    int max_size = k == 0 ? 0 : find_max_size(positions, q);
+    int *grundy = compute_grundy_numbers(allowed_counts, k, max_size);
+    for (int i = 0; i < q; i++) {
+        int n = positions[i].pile_count;
+        int *piles = positions[i].piles;
+        Move move = k == 0
+                        ? find_nim_move(piles, n)
+                        : find_grundy_move(piles, n, allowed_counts, k, grundy);
         if (move.pile_index == NO_PILE) {
             puts("BRAK");
         } else {
@@ -119,6 +138,8 @@ int main(void) {
         }
         free(piles);
     }
+    free(grundy);
+    free(positions);
     free(allowed_counts);
     return EXIT_SUCCESS;
 }

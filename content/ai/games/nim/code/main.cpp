@@ -48,12 +48,8 @@ std::vector<int> compute_grundy_numbers(const std::vector<int>& allowed_counts,
 }
 
 std::optional<Move> find_grundy_move(const std::vector<int>& piles,
-                                     const std::vector<int>& allowed_counts) {
-    if (piles.empty()) {
-        return std::nullopt;
-    }
-    const int max_size = *std::max_element(piles.begin(), piles.end());
-    const auto grundy = compute_grundy_numbers(allowed_counts, max_size);
+                                     const std::vector<int>& allowed_counts,
+                                     const std::vector<int>& grundy) {
     // Gramy w Nim na liczbach Grundy'ego, a potem szukamy prawdziwego ruchu.
     std::vector<int> values;
     for (int size : piles) {
@@ -74,6 +70,16 @@ std::optional<Move> find_grundy_move(const std::vector<int>& piles,
     return Move{nim_move->pile_index, count};
 }
 
+int find_max_size(const std::vector<std::vector<int>>& positions) {
+    int max_size = 0;
+    for (const auto& piles : positions) {
+        for (int size : piles) {
+            max_size = std::max(max_size, size);
+        }
+    }
+    return max_size;
+}
+
 std::vector<int> read_list() {
     std::size_t length = 0;
     std::cin >> length;
@@ -88,11 +94,16 @@ int main() {
     const auto allowed_counts = read_list();
     int q = 0;
     std::cin >> q;
-    for (int i = 0; i < q; ++i) {
-        const auto piles = read_list();
-        const auto move = allowed_counts.empty()
+    std::vector<std::vector<int>> positions(q);
+    std::generate(positions.begin(), positions.end(), read_list);
+    const bool is_nim = allowed_counts.empty();
+    // Jedna tablica służy wszystkim pozycjom. Nim jej nie potrzebuje.
+    const int max_size = is_nim ? 0 : find_max_size(positions);
+    const auto grundy = compute_grundy_numbers(allowed_counts, max_size);
+    for (const auto& piles : positions) {
+        const auto move = is_nim
                               ? find_nim_move(piles)
-                              : find_grundy_move(piles, allowed_counts);
+                              : find_grundy_move(piles, allowed_counts, grundy);
         if (move) {
             std::cout << move->pile_index << ' ' << move->count << '\n';
         } else {

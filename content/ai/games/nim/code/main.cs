@@ -44,10 +44,8 @@ static class Program
         return grundy;
     }
 
-    static Move? FindGrundyMove(int[] piles, int[] allowedCounts)
+    static Move? FindGrundyMove(int[] piles, int[] allowedCounts, int[] grundy)
     {
-        int maxSize = piles.DefaultIfEmpty(0).Max();
-        int[] grundy = ComputeGrundyNumbers(allowedCounts, maxSize);
         // Gramy w Nim na liczbach Grundy'ego, potem szukamy prawdziwego ruchu.
         var nimMove = FindNimMove(piles.Select(pile => grundy[pile]).ToArray());
         if (nimMove == null)
@@ -77,13 +75,21 @@ static class Program
         var tokens = Console.In.ReadToEnd().Split().Where(token => token != "");
         var numbers = new Queue<int>(tokens.Select(int.Parse));
         int[] allowedCounts = ReadList(numbers);
+        bool isNim = allowedCounts.Length == 0;
         int q = numbers.Dequeue();
+        var positions = new List<int[]>();
         for (int i = 0; i < q; i++)
         {
-            int[] piles = ReadList(numbers);
-            var move = allowedCounts.Length == 0
-                           ? FindNimMove(piles)
-                           : FindGrundyMove(piles, allowedCounts);
+            positions.Add(ReadList(numbers));
+        }
+        var sizes = positions.SelectMany(piles => piles);
+        // Jedna tablica służy wszystkim pozycjom. Nim jej nie potrzebuje.
+        int maxSize = isNim ? 0 : sizes.DefaultIfEmpty(0).Max();
+        int[] grundy = ComputeGrundyNumbers(allowedCounts, maxSize);
+        foreach (int[] piles in positions)
+        {
+            var move = isNim ? FindNimMove(piles)
+                             : FindGrundyMove(piles, allowedCounts, grundy);
             Console.WriteLine(move == null ? "BRAK"
                                            : $"{move.PileIndex} {move.Count}");
         }

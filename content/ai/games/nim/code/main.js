@@ -32,9 +32,7 @@ function computeGrundyNumbers(allowedCounts, maxSize) {
   return grundy;
 }
 
-function findGrundyMove(piles, allowedCounts) {
-  const maxSize = piles.reduce((max, size) => Math.max(max, size), 0);
-  const grundy = computeGrundyNumbers(allowedCounts, maxSize);
+function findGrundyMove(piles, allowedCounts, grundy) {
   // Gramy w Nim na liczbach Grundy'ego, a potem szukamy prawdziwego ruchu.
   const nimMove = findNimMove(piles.map(size => grundy[size]));
   if (nimMove === null) {
@@ -55,13 +53,16 @@ function main() {
   const readList = () => Array.from({length: readNumber()}, readNumber);
 
   const allowedCounts = readList();
-  const q = readNumber();
-  for (let i = 0; i < q; i++) {
-    const piles = readList();
-    const move =
-      allowedCounts.length === 0
-        ? findNimMove(piles)
-        : findGrundyMove(piles, allowedCounts);
+  const isNim = allowedCounts.length === 0;
+  const positions = Array.from({length: readNumber()}, readList);
+  const sizes = positions.flat();
+  // Jedna tablica służy wszystkim pozycjom. Nim jej nie potrzebuje.
+  const maxSize = isNim ? 0 : sizes.reduce((a, b) => Math.max(a, b), 0);
+  const grundy = computeGrundyNumbers(allowedCounts, maxSize);
+  for (const piles of positions) {
+    const move = isNim
+      ? findNimMove(piles)
+      : findGrundyMove(piles, allowedCounts, grundy);
     console.log(move === null ? 'BRAK' : `${move.pileIndex} ${move.count}`);
   }
 }

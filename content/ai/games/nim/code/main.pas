@@ -60,17 +60,13 @@ begin
   end;
 end;
 
-function FindGrundyMove(const Piles, AllowedCounts: TIntegers;
+function FindGrundyMove(const Piles, AllowedCounts, Grundy: TIntegers;
   out WinningMove: TMove): Boolean;
 var
-  Grundy, Values: TIntegers;
+  Values: TIntegers;
   NimMove: TMove;
-  MaxSize, Size, Target, Count, I: Integer;
+  Size, Target, Count, I: Integer;
 begin
-  MaxSize := 0;
-  for Size in Piles do
-    MaxSize := Max(MaxSize, Size);
-  Grundy := ComputeGrundyNumbers(AllowedCounts, MaxSize);
   // Gramy w Nim na liczbach Grundy'ego, a potem szukamy prawdziwego ruchu.
   SetLength(Values, Length(Piles));
   for I := 0 to High(Piles) do
@@ -102,20 +98,31 @@ begin
 end;
 
 var
-  AllowedCounts, Piles: TIntegers;
+  AllowedCounts, Piles, Grundy: TIntegers;
+  Positions: array of TIntegers;
   WinningMove: TMove;
-  IsWinning: Boolean;
-  Q, I: Integer;
+  IsNim, IsWinning: Boolean;
+  Q, MaxSize, Size, I: Integer;
 begin
   AllowedCounts := ReadList;
+  IsNim := Length(AllowedCounts) = 0;
   Read(Q);
-  for I := 1 to Q do
+  SetLength(Positions, Q);
+  for I := 0 to Q - 1 do
+    Positions[I] := ReadList;
+  // Jedna tablica służy wszystkim pozycjom. Nim jej nie potrzebuje.
+  MaxSize := 0;
+  if not IsNim then
+    for Piles in Positions do
+      for Size in Piles do
+        MaxSize := Max(MaxSize, Size);
+  Grundy := ComputeGrundyNumbers(AllowedCounts, MaxSize);
+  for Piles in Positions do
   begin
-    Piles := ReadList;
-    if Length(AllowedCounts) = 0 then
+    if IsNim then
       IsWinning := FindNimMove(Piles, WinningMove)
     else
-      IsWinning := FindGrundyMove(Piles, AllowedCounts, WinningMove);
+      IsWinning := FindGrundyMove(Piles, AllowedCounts, Grundy, WinningMove);
     if IsWinning then
       WriteLn(WinningMove.PileIndex, ' ', WinningMove.Count)
     else

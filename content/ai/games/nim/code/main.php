@@ -39,9 +39,11 @@ function computeGrundyNumbers(array $allowedCounts, int $maxSize): array
     return $grundy;
 }
 
-function findGrundyMove(array $piles, array $allowedCounts): ?array
-{
-    $grundy = computeGrundyNumbers($allowedCounts, max([0, ...$piles]));
+function findGrundyMove(
+    array $piles,
+    array $allowedCounts,
+    array $grundy,
+): ?array {
     // Gramy w Nim na liczbach Grundy'ego, a potem szukamy prawdziwego ruchu.
     $values = array_map(fn(int $size): int => $grundy[$size], $piles);
     $nimMove = findNimMove($values);
@@ -69,13 +71,19 @@ function readList(): array
 function main(): void
 {
     $allowedCounts = readList();
+    $isNim = $allowedCounts === [];
     $q = (int) fgets(STDIN);
+    $positions = [];
     for ($i = 0; $i < $q; $i++) {
-        $piles = readList();
-        $move =
-            $allowedCounts === []
-                ? findNimMove($piles)
-                : findGrundyMove($piles, $allowedCounts);
+        $positions[] = readList();
+    }
+    // Jedna tablica służy wszystkim pozycjom. Nim jej nie potrzebuje.
+    $maxSize = $isNim ? 0 : max(array_merge([0], ...$positions));
+    $grundy = computeGrundyNumbers($allowedCounts, $maxSize);
+    foreach ($positions as $piles) {
+        $move = $isNim
+            ? findNimMove($piles)
+            : findGrundyMove($piles, $allowedCounts, $grundy);
         echo $move === null ? 'BRAK' : implode(' ', $move), PHP_EOL;
     }
 }

@@ -24,8 +24,7 @@ def compute_grundy_numbers(allowed_counts, max_size)
   end
 end
 
-def find_grundy_move(piles, allowed_counts)
-  grundy = compute_grundy_numbers(allowed_counts, piles.max || 0)
+def find_grundy_move(piles, allowed_counts, grundy)
   # Gramy w Nim na liczbach Grundy'ego, a potem szukamy prawdziwego ruchu.
   pile_index, decrease = find_nim_move(piles.map { |size| grundy[size] })
   return nil unless pile_index
@@ -45,12 +44,15 @@ end
 
 def main
   allowed_counts = read_list
-  $stdin.gets.to_i.times do
-    piles = read_list
+  positions = Array.new($stdin.gets.to_i) { read_list }
+  # Jedna tablica służy wszystkim pozycjom. Nim jej nie potrzebuje.
+  max_size = allowed_counts.empty? ? 0 : (positions.flatten.max || 0)
+  grundy = compute_grundy_numbers(allowed_counts, max_size)
+  positions.each do |piles|
     move = if allowed_counts.empty?
              find_nim_move(piles)
            else
-             find_grundy_move(piles, allowed_counts)
+             find_grundy_move(piles, allowed_counts, grundy)
            end
     puts move ? move.join(' ') : 'BRAK'
   end

@@ -48,10 +48,8 @@ Module Program
     End Function
 
     Function FindGrundyMove(
-        piles As Integer(), allowedCounts As Integer()
+        piles As Integer(), allowedCounts As Integer(), grundy As Integer()
     ) As Move
-        Dim maxSize As Integer = piles.DefaultIfEmpty(0).Max()
-        Dim grundy As Integer() = ComputeGrundyNumbers(allowedCounts, maxSize)
         ' Gramy w Nim na liczbach Grundy'ego, a potem szukamy prawdziwego ruchu.
         Dim values = piles.Select(Function(pile) grundy(pile)).ToArray()
         Dim nimMove As Move = FindNimMove(values)
@@ -76,10 +74,19 @@ Module Program
     Sub Main()
         Dim allowedCounts As Integer() = ReadList()
         Dim q As Integer = Integer.Parse(Console.ReadLine())
-        For i As Integer = 1 To q
-            Dim piles As Integer() = ReadList()
-            Dim move As Move = If(allowedCounts.Length = 0,
-                FindNimMove(piles), FindGrundyMove(piles, allowedCounts))
+        Dim positions(q - 1)() As Integer
+        For i As Integer = 0 To q - 1
+            positions(i) = ReadList()
+        Next
+        Dim isNim As Boolean = allowedCounts.Length = 0
+        Dim sizes = positions.SelectMany(Function(piles) piles)
+        ' Jedna tablica służy wszystkim pozycjom. Nim jej nie potrzebuje.
+        Dim maxSize As Integer = If(isNim, 0, sizes.DefaultIfEmpty(0).Max())
+        Dim grundy As Integer() = ComputeGrundyNumbers(allowedCounts, maxSize)
+        For Each piles As Integer() In positions
+            Dim move As Move = If(isNim,
+                FindNimMove(piles),
+                FindGrundyMove(piles, allowedCounts, grundy))
             If move Is Nothing Then
                 Console.WriteLine("BRAK")
             Else

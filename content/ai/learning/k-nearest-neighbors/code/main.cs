@@ -26,7 +26,9 @@ static class Program
         // OrderBy jest stabilne: równe odległości zachowują kolejność z danych.
         var ranking = samples.OrderBy(
             sample => ComputeSquaredDistance(sample.Features, query));
-        var votes = ranking.Take(k).GroupBy(sample => sample.Label).ToList();
+        // Take tuż po OrderBy sortuje częściowo, co bywa kwadratowe.
+        var neighbors = ranking.ToArray().Take(k);
+        var votes = neighbors.GroupBy(sample => sample.Label).ToList();
         int mostVotes = votes.Max(voters => voters.Count());
         // Grupy stoją w kolejności swoich najbliższych przedstawicieli.
         return votes.First(voters => voters.Count() == mostVotes).Key;

@@ -40,6 +40,22 @@ begin
     Result := CompareValue(A.Index, B.Index);
 end;
 
+// Bez tasowania biblioteczne Sort bywa kwadratowe, na przykład gdy przykłady
+// każdej z dwóch klas podano od najbliższego.
+procedure ShuffleNeighbors(var Neighbors: array of TNeighbor);
+var
+  Saved: TNeighbor;
+  I, J: Integer;
+begin
+  for I := High(Neighbors) downto 1 do
+  begin
+    J := Random(I + 1);
+    Saved := Neighbors[I];
+    Neighbors[I] := Neighbors[J];
+    Neighbors[J] := Saved;
+  end;
+end;
+
 function ClassifyByNeighbors(const Samples: array of TSample; K: Integer;
   const Query: TFeatures): TLabel;
 var
@@ -54,6 +70,7 @@ begin
     Ranking[I].Distance := ComputeSquaredDistance(Samples[I].Features, Query);
     Ranking[I].Index := I;
   end;
+  ShuffleNeighbors(Ranking);
   TNeighborArrayHelper.Sort(Ranking,
     TNeighborComparer.Construct(@CompareNeighbors));
 

@@ -22,8 +22,10 @@ Module Program
     Function ClassifyByNeighbors(samples As Sample(), k As Integer,
                                  query As Long()) As Integer
         ' OrderBy jest stabilne: równe odległości zachowują kolejność z danych.
+        ' Take tuż po OrderBy sortuje częściowo, co bywa kwadratowe.
         Dim neighbors = samples.
             OrderBy(Function(s) ComputeSquaredDistance(s.Features, query)).
+            ToArray().
             Take(k)
         Dim votes = neighbors.GroupBy(Function(s) s.Label).ToList()
         Dim mostVotes = votes.Max(Function(voters) voters.Count())
