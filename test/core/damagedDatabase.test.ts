@@ -65,17 +65,20 @@ test.each(['', 'not a database '.repeat(100)])(
   },
 );
 
-test('reinstalls damaged content at the launch after a query meets it', async () => {
-  const {directory, userData} = await installWithUserData();
-  damageLeafPage(directory, 'implementation');
-  const {database, contentStore} = await launchStores(directory, OLD_BUNDLE);
-  await expect(
-    contentStore.getImplementations('quicksort'),
-  ).rejects.toMatchObject({code: 'SQLITE_CORRUPT'});
-  await database.close();
-  expect(await readAfterLaunch(directory, OLD_BUNDLE)).toEqual({
-    notice: {kind: 'recovered'},
-    version: 'v1',
-    userData,
-  });
-});
+test.each(['search_article', 'article_search_config', 'article_search_data'])(
+  'reinstalls at the launch after a query meets damage in %s',
+  async table => {
+    const {directory, userData} = await installWithUserData();
+    damageLeafPage(directory, table);
+    const {database, contentStore} = await launchStores(directory, OLD_BUNDLE);
+    await expect(
+      contentStore.search('quicksort', 'articles', null),
+    ).rejects.toMatchObject({code: expect.stringContaining('SQLITE_CORRUPT')});
+    await database.close();
+    expect(await readAfterLaunch(directory, OLD_BUNDLE)).toEqual({
+      notice: {kind: 'recovered'},
+      version: 'v1',
+      userData,
+    });
+  },
+);

@@ -74,7 +74,7 @@ describe('first launch', () => {
     await expect(
       launchWithStorage({}, {...OLD_BUNDLE, bytes}),
     ).rejects.toMatchObject({
-      message: expect.stringMatching(/quick_check|malformed/),
+      message: expect.stringMatching(/quick_check|malformed|vtable/),
     });
   });
 });

@@ -15,7 +15,7 @@ export class NewerDatabaseError extends Error {
 // The native libraries pass on SQLite's and the system's messages, but no codes.
 
 export function isCorruptionError(error: unknown): boolean {
-  return /malformed|not a database|unsupported file format|corrupt/i.test(
+  return /malformed|not a database|file format|corrupt|vtable constructor failed/i.test(
     String(error),
   );
 }

@@ -1,5 +1,6 @@
 import fs from 'node:fs';
 import {createRequire} from 'node:module';
+import path from 'node:path';
 import type {Diagnostic} from '@tools/library/diagnostic';
 import {getErrorMessage} from '../errors';
 import {listModuleFiles} from './articleFiles';
@@ -28,10 +29,13 @@ export function createModuleDiagnostic(
   const files = listModuleFiles(entryFile);
   const stack = (error as Partial<Error> | null)?.stack ?? '';
   for (const frame of stack.split('\n')) {
-    const file = files.find(candidate => frame.includes(`${candidate}:`));
-    const line = file && parseInt(frame.split(`${file}:`)[1], 10);
-    if (file && line) {
-      return {file, line, message};
+    for (const file of files) {
+      // esbuild prints relative paths, so only the end of the path is compared.
+      const pathEnd = file.split(path.sep).slice(-2).join(path.sep);
+      const line = parseInt(frame.split(`${pathEnd}:`)[1], 10);
+      if (line) {
+        return {file, line, message};
+      }
     }
   }
   return {file: entryFile, line: 1, message};

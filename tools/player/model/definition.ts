@@ -46,7 +46,7 @@ interface PlaybackOptions<Input> {
   pseudocode: readonly string[] | ((input: Input) => readonly string[]);
   maxSteps?: number;
   /** After a tap or an action: play the steps that it added, or show the last. */
-  afterTap?: 'play' | 'finish';
+  afterTap?: 'start' | 'finish' | 'play';
 }
 
 export type AnyInput = Record<string, unknown>;

@@ -73,26 +73,26 @@ export function FieldEditor(props: FieldEditorProps): JSX.Element {
   const hintId = `hint-${name}`;
   return (
     <div className="field">
+      {'parse' in field && (
+        <label htmlFor={id}>
+          <RichText text={field.label} />
+        </label>
+      )}
       {!isOnStage && <TouchEditor {...props} />}
       {'parse' in field && (
-        <>
-          <label htmlFor={id}>
-            <RichText text={field.label} />
-          </label>
-          <TextBox
-            id={id}
-            codec={field}
-            text={
-              session.texts[name] ?? field.format(session.draft[name] as never)
-            }
-            aria-invalid={error !== undefined}
-            aria-describedby={error ? ERROR_MESSAGE_ID : hintId}
-            onTextChange={text =>
-              updateSession(current => typeText(current, name, text))
-            }
-            onSubmit={onSubmit}
-          />
-        </>
+        <TextBox
+          id={id}
+          codec={field}
+          text={
+            session.texts[name] ?? field.format(session.draft[name] as never)
+          }
+          aria-invalid={error !== undefined}
+          aria-describedby={error ? ERROR_MESSAGE_ID : hintId}
+          onTextChange={text =>
+            updateSession(current => typeText(current, name, text))
+          }
+          onSubmit={onSubmit}
+        />
       )}
       {error && <ErrorMessage error={error} />}
       {field.hint && (
