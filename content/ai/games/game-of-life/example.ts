@@ -159,6 +159,7 @@ export default defineExample({
     return overlay(grid, stage.editGrid('board', cells));
   },
   hint: 'Rysując palcem, zmieniasz układ początkowy, czyli pokolenie 0.',
+  afterTap: 'start',
   legend: {
     primary: 'żywa',
     success: 'nowo narodzona',
