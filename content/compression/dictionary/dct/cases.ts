@@ -6,6 +6,11 @@ interface Answer {
   decoded: Matrix;
 }
 
+const COMMENTED_IMAGE = [
+  [10, 10, 90],
+  [10, 60, 200],
+];
+
 const random = createRandom(1992);
 
 function createImage(
@@ -42,7 +47,7 @@ function createCase(
 
 export default defineCases({
   input:
-    'Jakość od 1 do 100, a po niej obraz w tekstowym formacie PGM bez komentarzy: `P2`, szerokość, wysokość, `255` i jasności pikseli, wiersz po wierszu.',
+    'Jakość od 1 do 100, a po niej obraz w tekstowym formacie PGM: `P2`, szerokość, wysokość, `255` i jasności pikseli, wiersz po wierszu. Komentarze, od `#` do końca wiersza, mogą stać w dowolnym miejscu po `P2`.',
   output:
     'Po jednym wierszu na blok: jego współczynniki po kwantyzacji, w kolejności zygzaka i bez końcowych zer. Pod nimi odtworzony obraz w formacie PGM.',
   cases: [
@@ -65,6 +70,25 @@ export default defineCases({
       codes: [[0]],
       decoded: [[128], [128]],
     }),
+    {
+      ...createCase(
+        'comments between and adjacent to tokens',
+        COMMENTED_IMAGE,
+        75,
+      ),
+      input: formatLines([
+        75,
+        'P2# format',
+        '# zdjęcie 7 # 8',
+        '#',
+        '3# szerokość',
+        ' 2 # wysokość',
+        '255',
+        '10 10 90 # 9',
+        '10 60 200',
+        '# koniec',
+      ]),
+    },
     createCase(
       'exact halves in quantization',
       createImage(16, 1, x => (x < 8 ? 201 : 55)),

@@ -37,8 +37,9 @@ function createCase(
 
 export default defineCases({
   input:
-    'Liczba nazwisk $q$, a potem $q$ wierszy. W każdym jest nazwisko mające od 1 do 100 małych lub wielkich liter od `A` do `Z`.',
-  output: 'Kod Soundex każdego nazwiska w osobnym wierszu.',
+    'Liczba nazwisk $q$, a potem $q$ wierszy. W każdym jest nazwisko mające od 1 do 100 znaków. Liczą się tylko małe i wielkie litery od `A` do `Z`, a pozostałe znaki, także `ą` czy `Ł`, są pomijane.',
+  output:
+    'Kod Soundex każdego nazwiska w osobnym wierszu. Napis bez żadnej litery od `A` do `Z` daje `0000`.',
   cases: [
     createCase(
       'worked example',
@@ -51,6 +52,21 @@ export default defineCases({
       ['W252', 'L000', 'G362', 'P236', 'J250', 'A261'],
     ),
     createCase('no names', []),
+    createCase(
+      'characters outside A-Z are skipped',
+      [
+        "O'Brien",
+        'Dąbrowski',
+        'Łukasiewicz',
+        'Van Dyke',
+        'Bąk-Kos',
+        'Weiß',
+        'Yıldız',
+        'ż'.repeat(99) + 'b',
+        '?',
+      ],
+      ['O165', 'D162', 'U222', 'V532', 'B220', 'W000', 'Y432', 'B000', '0000'],
+    ),
     createCase('no digit after the first letter', [
       'a',
       'aaaa',

@@ -150,6 +150,8 @@ public class Main {
 
     public static void main(String[] args) {
         Scanner scanner = new Scanner(System.in);
+        // Komentarz w pliku PGM trwa od znaku # do końca wiersza.
+        scanner.useDelimiter("(\\s+|#.*)+");
         int quality = scanner.nextInt();
         int[][] image = readImage(scanner);
         int height = image.length;

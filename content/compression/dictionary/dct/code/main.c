@@ -150,19 +150,37 @@ static Image create_image(int width, int height) {
     return (Image){pixels, width, height};
 }
 
+// Komentarz w pliku PGM trwa od znaku # do końca wiersza.
+static bool read_number(int *number) {
+    while (scanf("%d", number) != 1) {
+        int character = getchar();
+        if (character != '#') {
+            return false;
+        }
+        while (character != '\n' && character != EOF) {
+            character = getchar();
+        }
+    }
+    return true;
+}
+
 int main(void) {
     int quality;
     int width;
     int height;
-    if (scanf("%d P2 %d %d 255", &quality, &width, &height) != 3) {
+    int max_value;
+    if (scanf("%d P2", &quality) != 1 || !read_number(&width) ||
+        !read_number(&height) || !read_number(&max_value)) {
         return EXIT_FAILURE;
     }
     Image image = create_image(width, height);
     for (int i = 0; i < width * height; i++) {
-        if (scanf("%hhu", &image.pixels[i]) != 1) {
+        int pixel;
+        if (!read_number(&pixel)) {
             free(image.pixels);
             return EXIT_FAILURE;
         }
+        image.pixels[i] = (unsigned char)pixel;
     }
     initialize_tables();
     Image decoded = create_image(width, height);

@@ -130,17 +130,28 @@ void print_values(const std::vector<int>& values) {
     }
 }
 
+// Komentarz w pliku PGM trwa od znaku # do końca wiersza.
+int read_number() {
+    while (std::cin >> std::ws && std::cin.peek() == '#') {
+        std::string comment;
+        std::getline(std::cin, comment);
+    }
+    int number = 0;
+    std::cin >> number;
+    return number;
+}
+
 int main() {
-    int quality = 50;
-    std::string format;
-    int width = 0;
-    int height = 0;
-    int max_value = 0;
-    std::cin >> quality >> format >> width >> height >> max_value;
+    const int quality = read_number();
+    std::cin >> std::ws;
+    std::cin.ignore(2); // Pomijamy napis P2.
+    const int width = read_number();
+    const int height = read_number();
+    read_number(); // Największa jasność to zawsze 255.
     Image image(height, std::vector<int>(width));
     for (auto& row : image) {
         for (int& pixel : row) {
-            std::cin >> pixel;
+            pixel = read_number();
         }
     }
     Image decoded(height, std::vector<int>(width));

@@ -4,6 +4,7 @@
 using System;
 using System.Collections.Generic;
 using System.Linq;
+using System.Text.RegularExpressions;
 
 static class Program
 {
@@ -135,7 +136,8 @@ static class Program
 
     static void Main()
     {
-        string input = Console.In.ReadToEnd();
+        // Komentarz w pliku PGM trwa od znaku # do końca wiersza.
+        string input = Regex.Replace(Console.In.ReadToEnd(), "#.*", "");
         string[] tokens = input.Split().Where(token => token != "").ToArray();
         int quality = int.Parse(tokens[0]);
         int width = int.Parse(tokens[2]);

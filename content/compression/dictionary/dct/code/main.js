@@ -92,7 +92,9 @@ function decodeBlock(code, image, top, left, quality) {
 }
 
 function main() {
-  const tokens = fs.readFileSync(0, 'utf8').trim().split(/\s+/);
+  // Komentarz w pliku PGM trwa od znaku # do końca wiersza.
+  const input = fs.readFileSync(0, 'utf8').replace(/#.*/g, '');
+  const tokens = input.trim().split(/\s+/);
   const quality = Number(tokens[0]);
   const [width, height] = tokens.slice(2, 4).map(Number);
   const pixels = tokens.slice(5).map(Number);

@@ -6,7 +6,7 @@ program Main;
 {$mode objfpc}{$H+}
 
 uses
-  Math;
+  Math, SysUtils;
 
 const
   Size = 8;
@@ -149,21 +149,39 @@ begin
     end;
 end;
 
+function ReadToken: string;
+const
+  Separators = [#9..#13, ' ', '#'];
+var
+  Character: Char;
+begin
+  Result := '';
+  while not Eof do
+  begin
+    Read(Character);
+    // Komentarz w pliku PGM trwa od znaku # do końca wiersza.
+    if Character = '#' then
+      ReadLn;
+    if not (Character in Separators) then
+      Result := Result + Character
+    else if Result <> '' then
+      Exit;
+  end;
+end;
+
 function ReadImage: TImage;
 var
-  Symbol: Char;
-  Width, Height, MaxGray, Y, X: Integer;
+  Width, Height, Y, X: Integer;
 begin
-  // Pomijamy odstępy i nagłówek P2.
-  repeat
-    Read(Symbol);
-  until (Symbol = '2') or Eof;
-  Read(Width, Height, MaxGray);
+  ReadToken; // Pomijamy napis P2.
+  Width := StrToInt(ReadToken);
+  Height := StrToInt(ReadToken);
+  ReadToken; // Największa jasność to zawsze 255.
   Result := nil;
   SetLength(Result, Height, Width);
   for Y := 0 to Height - 1 do
     for X := 0 to Width - 1 do
-      Read(Result[Y, X]);
+      Result[Y, X] := StrToInt(ReadToken);
 end;
 
 procedure PrintValues(const Values: TIntegers);
@@ -181,7 +199,7 @@ var
   Quality, Width, Height, I, J: Integer;
 begin
   InitializeTables;
-  Read(Quality);
+  Quality := StrToInt(ReadToken);
   Image := ReadImage;
   Height := Length(Image);
   Width := Length(Image[0]);

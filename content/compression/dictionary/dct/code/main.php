@@ -127,7 +127,9 @@ function decodeBlock(
 
 function main(): void
 {
-    $tokens = preg_split('/\s+/', trim(stream_get_contents(STDIN)));
+    // Komentarz w pliku PGM trwa od znaku # do końca wiersza.
+    $input = preg_replace('/#.*/', '', stream_get_contents(STDIN));
+    $tokens = preg_split('/\s+/', trim($input));
     $quality = (int) $tokens[0];
     $width = (int) $tokens[2];
     $height = (int) $tokens[3];

@@ -2,6 +2,7 @@
 # Wejście: jakość od 1 do 100, a potem obraz PGM (P2) o jasnościach do 255.
 # Wyjście: wiersz współczynników na każdy blok i odtworzony obraz PGM.
 import math
+import re
 import sys
 from itertools import product
 
@@ -87,7 +88,8 @@ def decode_block(
 
 
 def main() -> None:
-    tokens = sys.stdin.read().split()
+    # Komentarz w pliku PGM trwa od znaku # do końca wiersza.
+    tokens = re.sub(r"#.*", "", sys.stdin.read()).split()
     quality, width, height = int(tokens[0]), int(tokens[2]), int(tokens[3])
     pixels = [int(token) for token in tokens[5:]]
     image = [pixels[y * width : (y + 1) * width] for y in range(height)]

@@ -77,7 +77,8 @@ def decode_block(code, image, top, left, quality)
 end
 
 def main
-  tokens = $stdin.read.split
+  # Komentarz w pliku PGM trwa od znaku # do końca wiersza.
+  tokens = $stdin.binmode.read.gsub(/#.*/, '').split
   quality, width, height = tokens.values_at(0, 2, 3).map(&:to_i)
   image = tokens.drop(5).map(&:to_i).each_slice(width).to_a
   decoded = Array.new(height) { Array.new(width, 0) }

@@ -6,6 +6,7 @@ Option Strict On
 Imports System
 Imports System.Collections.Generic
 Imports System.Linq
+Imports System.Text.RegularExpressions
 
 Module Program
     Const Size As Integer = 8
@@ -126,7 +127,9 @@ Module Program
     End Sub
 
     Sub Main()
-        Dim tokens As String() = Console.In.ReadToEnd().Split(
+        ' Komentarz w pliku PGM trwa od znaku # do końca wiersza.
+        Dim input As String = Regex.Replace(Console.In.ReadToEnd(), "#.*", "")
+        Dim tokens As String() = input.Split(
             Array.Empty(Of Char)(), StringSplitOptions.RemoveEmptyEntries)
         Dim quality As Integer = Integer.Parse(tokens(0))
         Dim width As Integer = Integer.Parse(tokens(2))

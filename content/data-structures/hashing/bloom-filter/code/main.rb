@@ -46,6 +46,7 @@ class BloomFilter
 end
 
 def main
+  $stdin.set_encoding(Encoding::UTF_8)
   bit_count, hash_count, command_count = gets.split.map(&:to_i)
   filter = BloomFilter.new(bit_count, hash_count)
   command_count.times do

@@ -149,6 +149,16 @@ begin
   Result := 0;
 end;
 
+// Bez tasowania biblioteczne Sort bywa kwadratowe, na przykład dla dwóch
+// sklejonych ciągów rosnących.
+procedure ShuffleTriangles(Triangles: TTriangles);
+var
+  I: Integer;
+begin
+  for I := Triangles.Count - 1 downto 1 do
+    Triangles.Exchange(I, Random(I + 1));
+end;
+
 var
   Points: TPoints = nil;
   Triangles: TTriangles;
@@ -162,6 +172,7 @@ begin
   Triangles := TriangulateDelaunay(Points);
   for I := 0 to Triangles.Count - 1 do
     Triangles[I] := SortVertices(Triangles[I]);
+  ShuffleTriangles(Triangles);
   Triangles.Sort(TTriangleComparer.Construct(@CompareTriangles));
   WriteLn(Triangles.Count);
   for Triangle in Triangles do

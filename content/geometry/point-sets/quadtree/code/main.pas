@@ -104,6 +104,16 @@ begin
     CollectIds(Child, Window, Ids);
 end;
 
+// Bez tasowania biblioteczne Sort bywa kwadratowe, na przykład dla dwóch
+// sklejonych ciągów rosnących.
+procedure ShuffleIds(Ids: TIds);
+var
+  I: Integer;
+begin
+  for I := Ids.Count - 1 downto 1 do
+    Ids.Exchange(I, Random(I + 1));
+end;
+
 var
   Tree: TQuadtree;
   Point: TPoint;
@@ -125,6 +135,7 @@ begin
     Read(Window.X1, Window.Y1, Window.X2, Window.Y2);
     Ids.Clear;
     CollectIds(Tree, Window, Ids);
+    ShuffleIds(Ids);
     Ids.Sort;
     Write(Ids.Count);
     for Id in Ids do

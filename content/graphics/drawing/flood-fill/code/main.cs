@@ -58,11 +58,12 @@ static class Program
         var tokens = new Queue<string>(parts.Where(part => part != ""));
         tokens.Dequeue(); // Szerokość wynika z długości wierszy.
         int height = int.Parse(tokens.Dequeue());
-        var image = new char [height][];
+        var rows = new string[height];
         for (int y = 0; y < height; y++)
         {
-            image[y] = tokens.Dequeue().ToCharArray();
+            rows[y] = tokens.Dequeue();
         }
+        char[][] image = Array.ConvertAll(rows, row => row.ToCharArray());
         int startX = int.Parse(tokens.Dequeue());
         int startY = int.Parse(tokens.Dequeue());
         char newColor = char.Parse(tokens.Dequeue());

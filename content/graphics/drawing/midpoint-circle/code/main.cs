@@ -54,11 +54,8 @@ static class Program
         int width = numbers.Dequeue();
         int height = numbers.Dequeue();
         int circleCount = numbers.Dequeue();
-        var image = new char [height][];
-        for (int y = 0; y < height; y++)
-        {
-            image[y] = Enumerable.Repeat('.', width).ToArray();
-        }
+        var rows = Enumerable.Repeat(new string('.', width), height);
+        char[][] image = rows.Select(row => row.ToCharArray()).ToArray();
         for (int i = 0; i < circleCount; i++)
         {
             var center = new Point(numbers.Dequeue(), numbers.Dequeue());

@@ -49,11 +49,7 @@ static class Program
         bool isTriangle = tokens[0] == "T";
         int n = int.Parse(tokens[1]);
         int size = (int)Math.Round(Math.Pow(isTriangle ? 2 : 3, n));
-        var board = new char [size][];
-        for (int row = 0; row < size; row++)
-        {
-            board[row] = Enumerable.Repeat('.', size).ToArray();
-        }
+        var board = Enumerable.Repeat('.', size * size).Chunk(size).ToArray();
         if (isTriangle)
         {
             FillTriangle(board, 0, 0, size);

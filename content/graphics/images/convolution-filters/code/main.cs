@@ -33,10 +33,9 @@ static class Program
     static int[][] ConvolveImage(int[][] image, int[][] kernel, int maxValue)
     {
         int divisor = Math.Max(kernel.Sum(weights => weights.Sum()), 1);
-        var result = new int [image.Length][];
+        int[][] result = Array.ConvertAll(image, row => new int[row.Length]);
         for (int y = 0; y < image.Length; y++)
         {
-            result[y] = new int[image[y].Length];
             for (int x = 0; x < image[y].Length; x++)
             {
                 int sum = ComputeWeightedSum(image, kernel, y, x);

@@ -31,10 +31,9 @@ static class Program
 
     static int[][] ApplySobel(int[][] image, int maxValue)
     {
-        var edges = new int [image.Length][];
+        int[][] edges = Array.ConvertAll(image, row => new int[row.Length]);
         for (int y = 0; y < image.Length; y++)
         {
-            edges[y] = new int[image[y].Length];
             for (int x = 0; x < image[y].Length; x++)
             {
                 // Dzielenie przez sumę wag 1 + 2 + 1 przywraca skalę jasności.

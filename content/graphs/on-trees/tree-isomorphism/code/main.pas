@@ -22,11 +22,27 @@ begin
   Insert(Value, Values, Length(Values));
 end;
 
+// Bez tasowania biblioteczne Sort bywa kwadratowe, na przykład dla dwóch
+// sklejonych ciągów rosnących.
+procedure ShuffleLabels(var Labels: TIntegers);
+var
+  Saved, I, J: Integer;
+begin
+  for I := High(Labels) downto 1 do
+  begin
+    J := Random(I + 1);
+    Saved := Labels[I];
+    Labels[I] := Labels[J];
+    Labels[J] := Saved;
+  end;
+end;
+
 function LabelShape(var ChildLabels: TIntegers; Shapes: TShapes): Integer;
 var
   Key: string;
   ChildLabel: Integer;
 begin
+  ShuffleLabels(ChildLabels);
   if Length(ChildLabels) > 1 then
     specialize TArrayHelper<Integer>.Sort(ChildLabels);
   Key := '(';

@@ -19,11 +19,8 @@ static class Program
         int n = weights.Length;
         long[][] distances = weights.Select(row => row.ToArray()).ToArray();
         // Na ścieżce o jednej krawędzi następnikiem jest sam cel.
-        var successors = new int [n][];
-        for (int i = 0; i < n; i++)
-        {
-            successors[i] = Enumerable.Range(0, n).ToArray();
-        }
+        var vertices = Enumerable.Range(0, n);
+        int[][] successors = vertices.Select(u => vertices.ToArray()).ToArray();
         for (int k = 0; k < n; k++)
         {
             // Znamy już najlepsze ścieżki przez wierzchołki mniejsze niż k.
@@ -70,10 +67,11 @@ static class Program
             Console.In.ReadToEnd().Split().Where(token => token != ""));
         int n = int.Parse(tokens.Dequeue());
         int m = int.Parse(tokens.Dequeue());
-        var weights = new long [n][];
+        long[][] weights =
+            Enumerable.Range(0, n).Select(u => new long[n]).ToArray();
         for (int v = 0; v < n; v++)
         {
-            weights[v] = Enumerable.Repeat(Infinity, n).ToArray();
+            Array.Fill(weights[v], Infinity);
             weights[v][v] = 0;
         }
         for (int i = 0; i < m; i++)

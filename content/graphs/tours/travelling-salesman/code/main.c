@@ -21,8 +21,9 @@ static int get_city_bit(int city) {
 // Zwraca długość trasy, a jej n + 1 miast zapisuje w tour.
 long long held_karp(int n, int weights[][MAX_CITIES], int tour[]) {
     int mask_count = 1 << (n - 1);
+    typedef Choice ChoiceRow[mask_count];
     // best[u][mask] opisuje przejazd z u przez miasta z maski do 0.
-    Choice(*best)[mask_count] = malloc(n * sizeof *best);
+    ChoiceRow *best = malloc(n * sizeof *best);
     if (best == NULL) {
         exit(EXIT_FAILURE);
     }

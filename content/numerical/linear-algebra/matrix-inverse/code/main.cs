@@ -16,10 +16,9 @@ static class Program
     {
         int n = matrix.Length;
         // Z prawej strony dopisujemy macierz jednostkową.
-        var a = new double [n][];
+        double[][] a = Array.ConvertAll(matrix, row => new double[2 * n]);
         for (int i = 0; i < n; i++)
         {
-            a[i] = new double[2 * n];
             matrix[i].CopyTo(a[i], 0);
             a[i][n + i] = 1.0;
         }

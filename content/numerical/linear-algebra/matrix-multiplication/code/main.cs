@@ -11,10 +11,9 @@ static class Program
         int n = a.Length;
         int m = b.Length;
         int p = b[0].Length;
-        var c = new long [n][];
+        long[][] c = Array.ConvertAll(a, row => new long[p]);
         for (int i = 0; i < n; i++)
         {
-            c[i] = new long[p];
             for (int j = 0; j < p; j++)
             {
                 // Indeks k biegnie wzdłuż wiersza A i w dół kolumny B.

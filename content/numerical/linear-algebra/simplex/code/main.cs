@@ -32,13 +32,16 @@ sealed class Tableau
         m = b.Length;
         p = n + m;
         basis = Enumerable.Range(n, m).ToArray();
-        rows = new double [m + 1][];
+        double[] objective = Array.ConvertAll(c, value => -value);
+        var padding = new double[m + 1];
+        rows = a.Append(objective)
+                   .Select(row => row.Concat(padding).ToArray())
+                   .ToArray();
         for (int i = 0; i < m; i++)
         {
-            rows[i] = a[i].Concat(new double[m]).Append(b[i]).ToArray();
             rows[i][n + i] = 1;
+            rows[i][p] = b[i];
         }
-        rows[m] = c.Select(value => -value).Concat(new double[m + 1]).ToArray();
     }
 
     // Usuwa ujemne prawe strony, o ile warunki nie są sprzeczne.

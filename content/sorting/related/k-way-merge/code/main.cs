@@ -41,15 +41,17 @@ static class Program
         CultureInfo.CurrentCulture = CultureInfo.InvariantCulture;
         var tokens = Console.In.ReadToEnd().Split().Where(token => token != "");
         var numbers = new Queue<int>(tokens.Select(int.Parse));
-        var sequences = new int [numbers.Dequeue()][];
-        for (int source = 0; source < sequences.Length; source++)
+        int sequenceCount = numbers.Dequeue();
+        var sequences = new List<int[]>();
+        for (int source = 0; source < sequenceCount; source++)
         {
-            sequences[source] = new int[numbers.Dequeue()];
-            for (int i = 0; i < sequences[source].Length; i++)
+            var sequence = new int[numbers.Dequeue()];
+            for (int i = 0; i < sequence.Length; i++)
             {
-                sequences[source][i] = numbers.Dequeue();
+                sequence[i] = numbers.Dequeue();
             }
+            sequences.Add(sequence);
         }
-        Console.WriteLine(string.Join(" ", KWayMerge(sequences)));
+        Console.WriteLine(string.Join(" ", KWayMerge(sequences.ToArray())));
     }
 }

@@ -47,6 +47,7 @@ class InvertedIndex
 end
 
 def main
+  $stdin.set_encoding(Encoding::UTF_8)
   index = InvertedIndex.new
   gets.to_i.times { index.add_document(gets.split) }
   gets.to_i.times do

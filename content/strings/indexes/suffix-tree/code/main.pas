@@ -157,6 +157,16 @@ begin
   Stack.Free;
 end;
 
+// Bez tasowania biblioteczne Sort bywa kwadratowe, na przykład dla dwóch
+// sklejonych ciągów rosnących.
+procedure ShufflePositions(Positions: TPositions);
+var
+  I: Integer;
+begin
+  for I := Positions.Count - 1 downto 1 do
+    Positions.Exchange(I, Random(I + 1));
+end;
+
 var
   Tree: TSuffixTree;
   Positions: TPositions;
@@ -172,6 +182,7 @@ begin
   begin
     ReadLn(Line);
     Tree.FindOccurrences(Line, Positions);
+    ShufflePositions(Positions);
     Positions.Sort;
     Write(Positions.Count);
     for Position in Positions do

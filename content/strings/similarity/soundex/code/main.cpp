@@ -1,5 +1,5 @@
 // Soundex: zamienia nazwisko na kod fonetyczny z litery i trzech cyfr.
-// Wejście: q, a potem q niepustych nazwisk z liter A–Z dowolnej wielkości.
+// Wejście: q, a potem q wierszy z nazwiskami; liczą się tylko A–Z i a–z.
 // Wyjście: kod każdego nazwiska w osobnym wierszu.
 #include <cctype>
 #include <cstddef>
@@ -11,32 +11,34 @@ constexpr std::size_t code_length = 4;
 // Cyfry liter od A do Z. Zero oznacza literę spoza sześciu grup.
 constexpr std::string_view digits = "01230120022455012623010202";
 
-std::string soundex(std::string name) {
-    for (char& letter : name) {
-        letter = std::toupper(static_cast<unsigned char>(letter));
-    }
-    std::string code(1, name.front());
-    char previous = digits[name.front() - 'A'];
-    for (std::size_t i = 1; i < name.size() && code.size() < code_length; ++i) {
-        // H i W, inaczej niż samogłoski, nie przerywają serii.
-        if (name[i] == 'H' || name[i] == 'W') {
+std::string soundex(std::string_view name) {
+    std::string code;
+    char previous = '0';
+    for (std::size_t i = 0; i < name.size() && code.size() < code_length; ++i) {
+        const char letter = std::toupper(static_cast<unsigned char>(name[i]));
+        if (letter < 'A' || letter > 'Z') {
             continue;
         }
-        const char digit = digits[name[i] - 'A'];
-        if (digit != '0' && digit != previous) {
+        const char digit = digits[letter - 'A'];
+        if (code.empty()) {
+            code += letter;
+        } else if (digit != '0' && digit != previous) {
             code += digit;
         }
-        previous = digit;
+        // H i W, inaczej niż samogłoski, nie przerywają serii.
+        if (letter != 'H' && letter != 'W') {
+            previous = digit;
+        }
     }
     code.resize(code_length, '0');
     return code;
 }
 
 int main() {
-    int q;
-    std::cin >> q;
-    std::string name;
-    for (int i = 0; i < q && std::cin >> name; ++i) {
-        std::cout << soundex(name) << '\n';
+    std::string line;
+    std::getline(std::cin, line);
+    const int q = std::stoi(line);
+    for (int i = 0; i < q && std::getline(std::cin, line); ++i) {
+        std::cout << soundex(line) << '\n';
     }
 }

@@ -1,5 +1,5 @@
 // Soundex: zamienia nazwisko na kod fonetyczny z litery i trzech cyfr.
-// Wejście: q, a potem q niepustych nazwisk z liter A–Z dowolnej wielkości.
+// Wejście: q, a potem q wierszy z nazwiskami; liczą się tylko A–Z i a–z.
 // Wyjście: kod każdego nazwiska w osobnym wierszu.
 using System;
 
@@ -11,23 +11,29 @@ static class Soundex
 
     public static string Encode(string name)
     {
-        char first = char.ToUpperInvariant(name[0]);
-        string code = first.ToString();
-        char previous = Digits[first - 'A'];
-        for (int i = 1; i < name.Length && code.Length < CodeLength; i++)
+        string code = "";
+        char previous = '0';
+        for (int i = 0; i < name.Length && code.Length < CodeLength; i++)
         {
-            char letter = char.ToUpperInvariant(name[i]);
-            // H i W, inaczej niż samogłoski, nie przerywają serii.
-            if (letter == 'H' || letter == 'W')
+            if (!char.IsAsciiLetter(name[i]))
             {
                 continue;
             }
+            char letter = char.ToUpperInvariant(name[i]);
             char digit = Digits[letter - 'A'];
-            if (digit != '0' && digit != previous)
+            if (code == "")
+            {
+                code += letter;
+            }
+            else if (digit != '0' && digit != previous)
             {
                 code += digit;
             }
-            previous = digit;
+            // H i W, inaczej niż samogłoski, nie przerywają serii.
+            if (letter != 'H' && letter != 'W')
+            {
+                previous = digit;
+            }
         }
         return code.PadRight(CodeLength, '0');
     }
@@ -40,7 +46,7 @@ static class Program
         int q = int.Parse(Console.ReadLine() ?? "");
         for (int i = 0; i < q; i++)
         {
-            string name = (Console.ReadLine() ?? "").Trim();
+            string name = Console.ReadLine() ?? "";
             Console.WriteLine(Soundex.Encode(name));
         }
     }

@@ -1,5 +1,5 @@
 // Soundex: zamienia nazwisko na kod fonetyczny z litery i trzech cyfr.
-// Wejście: q, a potem q niepustych nazwisk z liter A–Z dowolnej wielkości.
+// Wejście: q, a potem q wierszy z nazwiskami; liczą się tylko A–Z i a–z.
 // Wyjście: kod każdego nazwiska w osobnym wierszu.
 'use strict';
 
@@ -14,25 +14,29 @@ function getDigit(letter) {
 }
 
 function soundex(name) {
-  let code = name[0].toUpperCase();
-  let previous = getDigit(code);
-  for (let i = 1; i < name.length && code.length < CODE_LENGTH; i++) {
-    const letter = name[i].toUpperCase();
-    // H i W, inaczej niż samogłoski, nie przerywają serii.
-    if (letter === 'H' || letter === 'W') {
+  let code = '';
+  let previous = 0;
+  for (let i = 0; i < name.length && code.length < CODE_LENGTH; i++) {
+    if (!/[A-Za-z]/.test(name[i])) {
       continue;
     }
+    const letter = name[i].toUpperCase();
     const digit = getDigit(letter);
-    if (digit !== 0 && digit !== previous) {
+    if (code === '') {
+      code += letter;
+    } else if (digit !== 0 && digit !== previous) {
       code += digit;
     }
-    previous = digit;
+    // H i W, inaczej niż samogłoski, nie przerywają serii.
+    if (letter !== 'H' && letter !== 'W') {
+      previous = digit;
+    }
   }
   return code.padEnd(CODE_LENGTH, '0');
 }
 
 function main() {
-  const [q, ...names] = fs.readFileSync(0, 'utf8').trim().split(/\s+/);
+  const [q, ...names] = fs.readFileSync(0, 'utf8').split('\n');
   for (const name of names.slice(0, Number(q))) {
     console.log(soundex(name));
   }

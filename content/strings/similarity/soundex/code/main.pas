@@ -1,5 +1,5 @@
 // Soundex: zamienia nazwisko na kod fonetyczny z litery i trzech cyfr.
-// Wejście: q, a potem q niepustych nazwisk z liter A–Z dowolnej wielkości.
+// Wejście: q, a potem q wierszy z nazwiskami; liczą się tylko A–Z i a–z.
 // Wyjście: kod każdego nazwiska w osobnym wierszu.
 program Main;
 
@@ -24,22 +24,24 @@ end;
 
 function Soundex(const Name: string): string;
 var
-  I: Integer;
-  Digit, Previous: Char;
+  Letter, Digit, Previous: Char;
 begin
-  Result := UpCase(Name[1]);
-  Previous := GetDigit(Name[1]);
-  for I := 2 to Length(Name) do
+  Result := '';
+  Previous := '0';
+  for Letter in Name do
   begin
-    // H i W, inaczej niż samogłoski, nie przerywają serii.
-    if UpCase(Name[I]) in ['H', 'W'] then
+    if not (Letter in ['A'..'Z', 'a'..'z']) then
       Continue;
-    Digit := GetDigit(Name[I]);
-    if (Digit <> '0') and (Digit <> Previous) then
+    Digit := GetDigit(Letter);
+    if Result = '' then
+      Result := UpCase(Letter)
+    else if (Digit <> '0') and (Digit <> Previous) then
       Result := Result + Digit;
     if Length(Result) = CodeLength then
       Break;
-    Previous := Digit;
+    // H i W, inaczej niż samogłoski, nie przerywają serii.
+    if not (UpCase(Letter) in ['H', 'W']) then
+      Previous := Digit;
   end;
   Result := Result + StringOfChar('0', CodeLength - Length(Result));
 end;

@@ -1,6 +1,6 @@
 <?php
 // Soundex: zamienia nazwisko na kod fonetyczny z litery i trzech cyfr.
-// Wejście: q, a potem q niepustych nazwisk z liter A–Z dowolnej wielkości.
+// Wejście: q, a potem q wierszy z nazwiskami; liczą się tylko A–Z i a–z.
 // Wyjście: kod każdego nazwiska w osobnym wierszu.
 declare(strict_types=1);
 
@@ -16,19 +16,23 @@ function getDigit(string $letter): string
 // Nazwę `soundex` nosi już funkcja wbudowana w PHP.
 function encodeSoundex(string $name): string
 {
-    $code = strtoupper($name[0]);
-    $previous = getDigit($code);
-    for ($i = 1; $i < strlen($name) && strlen($code) < CODE_LENGTH; $i++) {
+    $code = '';
+    $previous = '0';
+    for ($i = 0; $i < strlen($name) && strlen($code) < CODE_LENGTH; $i++) {
         $letter = strtoupper($name[$i]);
-        // H i W, inaczej niż samogłoski, nie przerywają serii.
-        if ($letter === 'H' || $letter === 'W') {
+        if (!preg_match('/[A-Z]/', $letter)) {
             continue;
         }
         $digit = getDigit($letter);
-        if ($digit !== '0' && $digit !== $previous) {
+        if ($code === '') {
+            $code .= $letter;
+        } elseif ($digit !== '0' && $digit !== $previous) {
             $code .= $digit;
         }
-        $previous = $digit;
+        // H i W, inaczej niż samogłoski, nie przerywają serii.
+        if ($letter !== 'H' && $letter !== 'W') {
+            $previous = $digit;
+        }
     }
     return str_pad($code, CODE_LENGTH, '0');
 }

@@ -1,5 +1,5 @@
 # Soundex: zamienia nazwisko na kod fonetyczny z litery i trzech cyfr.
-# Wejście: q, a potem q niepustych nazwisk z liter A–Z dowolnej wielkości.
+# Wejście: q, a potem q wierszy z nazwiskami; liczą się tylko A–Z i a–z.
 # Wyjście: kod każdego nazwiska w osobnym wierszu.
 CODE_LENGTH = 4
 GROUPS = ("BFPV", "CGJKQSXZ", "DT", "L", "MN", "R")
@@ -11,19 +11,22 @@ DIGITS = {
 
 
 def soundex(name: str) -> str:
-    letters = map(str.upper, name)
-    code = next(letters)
-    previous = DIGITS.get(code, "0")
-    for letter in letters:
-        # H i W, inaczej niż samogłoski, nie przerywają serii.
-        if letter in "HW":
+    code = ""
+    previous = "0"
+    for symbol in name:
+        if not (symbol.isascii() and symbol.isalpha()):
             continue
+        letter = symbol.upper()
         digit = DIGITS.get(letter, "0")
-        if digit not in ("0", previous):
+        if not code:
+            code += letter
+        elif digit not in ("0", previous):
             code += digit
         if len(code) == CODE_LENGTH:
             break
-        previous = digit
+        # H i W, inaczej niż samogłoski, nie przerywają serii.
+        if letter not in "HW":
+            previous = digit
     return code.ljust(CODE_LENGTH, "0")
 
 

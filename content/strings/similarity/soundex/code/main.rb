@@ -1,5 +1,5 @@
 # Soundex: zamienia nazwisko na kod fonetyczny z litery i trzech cyfr.
-# Wejście: q, a potem q niepustych nazwisk z liter A–Z dowolnej wielkości.
+# Wejście: q, a potem q wierszy z nazwiskami; liczą się tylko A–Z i a–z.
 # Wyjście: kod każdego nazwiska w osobnym wierszu.
 
 CODE_LENGTH = 4
@@ -7,23 +7,28 @@ CODE_LENGTH = 4
 DIGITS = ("A".."Z").zip("01230120022455012623010202".chars).to_h.freeze
 
 def soundex(name)
-  code = name[0].upcase
-  previous = DIGITS[code]
-  (1...name.length).each do |i|
-    letter = name[i].upcase
-    # H i W, inaczej niż samogłoski, nie przerywają serii.
-    next if "HW".include?(letter)
+  code = ""
+  previous = "0"
+  name.each_char do |symbol|
+    next unless symbol.match?(/[A-Za-z]/)
 
+    letter = symbol.upcase
     digit = DIGITS[letter]
-    code << digit if digit != "0" && digit != previous
+    if code.empty?
+      code += letter
+    elsif digit != "0" && digit != previous
+      code += digit
+    end
     break if code.length == CODE_LENGTH
 
-    previous = digit
+    # H i W, inaczej niż samogłoski, nie przerywają serii.
+    previous = digit unless "HW".include?(letter)
   end
   code.ljust(CODE_LENGTH, "0")
 end
 
 def main
+  $stdin.set_encoding(Encoding::UTF_8)
   gets.to_i.times { puts soundex(gets.strip) }
 end
 

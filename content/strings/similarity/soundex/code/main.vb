@@ -1,5 +1,5 @@
 ' Soundex: zamienia nazwisko na kod fonetyczny z litery i trzech cyfr.
-' Wejście: q, a potem q niepustych nazwisk z liter A–Z dowolnej wielkości.
+' Wejście: q, a potem q wierszy z nazwiskami; liczą się tylko A–Z i a–z.
 ' Wyjście: kod każdego nazwiska w osobnym wierszu.
 Option Strict On
 
@@ -16,23 +16,26 @@ Module Program
     End Function
 
     Function Soundex(name As String) As String
-        Dim first As Char = Char.ToUpperInvariant(name(0))
-        Dim code As String = first.ToString()
-        Dim previous As Char = GetDigit(first)
-        For i As Integer = 1 To name.Length - 1
-            Dim letter As Char = Char.ToUpperInvariant(name(i))
-            ' H i W, inaczej niż samogłoski, nie przerywają serii.
-            If letter = "H"c OrElse letter = "W"c Then
+        Dim code As String = ""
+        Dim previous As Char = "0"c
+        For Each symbol As Char In name
+            If Not Char.IsAsciiLetter(symbol) Then
                 Continue For
             End If
+            Dim letter As Char = Char.ToUpperInvariant(symbol)
             Dim digit As Char = GetDigit(letter)
-            If digit <> "0"c AndAlso digit <> previous Then
+            If code = "" Then
+                code &= letter
+            ElseIf digit <> "0"c AndAlso digit <> previous Then
                 code &= digit
             End If
             If code.Length = CodeLength Then
                 Exit For
             End If
-            previous = digit
+            ' H i W, inaczej niż samogłoski, nie przerywają serii.
+            If letter <> "H"c AndAlso letter <> "W"c Then
+                previous = digit
+            End If
         Next
         Return code.PadRight(CodeLength, "0"c)
     End Function

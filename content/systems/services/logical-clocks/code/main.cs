@@ -2,6 +2,7 @@
 // Wejście: n, m, q, potem m zdarzeń (proces, numer wysłania lub -1) i q par.
 // Wyjście: znaczniki zdarzeń, a dla pary x y: TAK, gdy x poprzedza y, lub NIE.
 using System;
+using System.Collections.Generic;
 using System.Linq;
 
 class LamportClock
@@ -82,24 +83,24 @@ static class Program
             lamportClocks[p] = new LamportClock();
             vectorClocks[p] = new VectorClock(p, processCount);
         }
-        var times = new int[eventCount];
-        var vectors = new int [eventCount][];
+        var times = new List<int>();
+        var vectors = new List<int[]>();
         for (int i = 0; i < eventCount; i++)
         {
             (int p, int source) = ReadPair();
             if (source == NoSource)
             {
-                times[i] = lamportClocks[p].RecordEvent();
-                vectors[i] = vectorClocks[p].RecordEvent();
+                times.Add(lamportClocks[p].RecordEvent());
+                vectors.Add(vectorClocks[p].RecordEvent());
             }
             else
             {
-                times[i] = lamportClocks[p].ReceiveMessage(times[source]);
-                vectors[i] = vectorClocks[p].ReceiveMessage(vectors[source]);
+                times.Add(lamportClocks[p].ReceiveMessage(times[source]));
+                vectors.Add(vectorClocks[p].ReceiveMessage(vectors[source]));
             }
             Console.WriteLine(string.Join(" ", vectors[i].Prepend(times[i])));
         }
-        return vectors;
+        return vectors.ToArray();
     }
 
     static void Main()

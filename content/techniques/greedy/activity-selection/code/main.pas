@@ -21,6 +21,22 @@ begin
   Result := CompareValue(A.EndTime, B.EndTime);
 end;
 
+// Bez tasowania biblioteczne Sort bywa kwadratowe, na przykład dla dwóch
+// sklejonych ciągów rosnących.
+procedure ShuffleActivities(var Activities: TActivities);
+var
+  Saved: TActivity;
+  I, J: Integer;
+begin
+  for I := High(Activities) downto 1 do
+  begin
+    J := Random(I + 1);
+    Saved := Activities[I];
+    Activities[I] := Activities[J];
+    Activities[J] := Saved;
+  end;
+end;
+
 function SelectActivities(const Activities: TActivities): TActivities;
 var
   Sorted: TActivities;
@@ -29,6 +45,7 @@ var
 begin
   // Najwcześniejszy koniec zostawia najwięcej czasu następnym zajęciom.
   Sorted := Copy(Activities);
+  ShuffleActivities(Sorted);
   TActivityArrayHelper.Sort(Sorted, TActivityComparer.Construct(@CompareEnds));
   Result := nil;
   SetLength(Result, Length(Sorted));

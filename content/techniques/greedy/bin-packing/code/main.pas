@@ -17,6 +17,21 @@ type
   end;
   TBins = array of TBin;
 
+// Bez tasowania biblioteczne Sort bywa kwadratowe, na przykład dla dwóch
+// sklejonych ciągów rosnących.
+procedure ShuffleSizes(var Sizes: TIntegers);
+var
+  Saved, I, J: Integer;
+begin
+  for I := High(Sizes) downto 1 do
+  begin
+    J := Random(I + 1);
+    Saved := Sizes[I];
+    Sizes[I] := Sizes[J];
+    Sizes[J] := Saved;
+  end;
+end;
+
 // Zwraca False, gdy któryś przedmiot przekracza pojemność.
 function PackFirstFitDecreasing(const Sizes: TIntegers; Capacity: Integer;
   out Bins: TBins): Boolean;
@@ -25,6 +40,7 @@ var
   Size, I, J: Integer;
 begin
   Ascending := Copy(Sizes);
+  ShuffleSizes(Ascending);
   TIntegerArrayHelper.Sort(Ascending);
   Bins := nil;
   // Małe przedmioty zostają na koniec, żeby wypełnić luki po dużych.

@@ -34,6 +34,22 @@ begin
   Result := Day;
 end;
 
+// Bez tasowania biblioteczne Sort bywa kwadratowe, na przykład dla dwóch
+// sklejonych ciągów rosnących.
+procedure ShuffleJobs(var Jobs: TJobs);
+var
+  Saved: TJob;
+  I, J: Integer;
+begin
+  for I := High(Jobs) downto 1 do
+  begin
+    J := Random(I + 1);
+    Saved := Jobs[I];
+    Jobs[I] := Jobs[J];
+    Jobs[J] := Saved;
+  end;
+end;
+
 // Zwraca wybrane zadania w kolejności wykonywania.
 function ScheduleJobs(const Jobs: TJobs): TJobs;
 var
@@ -50,6 +66,7 @@ begin
     Parents[Day] := Day;
 
   Sorted := Copy(Jobs);
+  ShuffleJobs(Sorted);
   TJobArrayHelper.Sort(Sorted, TJobComparer.Construct(@CompareProfits));
   for Job in Sorted do
   begin

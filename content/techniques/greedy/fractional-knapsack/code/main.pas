@@ -27,6 +27,22 @@ begin
   Result := CompareValue(B.Value * A.Weight, A.Value * B.Weight);
 end;
 
+// Bez tasowania biblioteczne Sort bywa kwadratowe, na przykład dla dwóch
+// sklejonych ciągów rosnących.
+procedure ShuffleItems(var Items: TItems);
+var
+  Saved: TItem;
+  I, J: Integer;
+begin
+  for I := High(Items) downto 1 do
+  begin
+    J := Random(I + 1);
+    Saved := Items[I];
+    Items[I] := Items[J];
+    Items[J] := Saved;
+  end;
+end;
+
 // Ilość każdego towaru trafia do Amounts na pozycję z jego pola Index.
 function FillFractionalKnapsack(const Items: TItems;
   Capacity: Int64): TKnapsack;
@@ -36,6 +52,7 @@ var
   Remaining, Amount: Int64;
 begin
   Sorted := Copy(Items);
+  ShuffleItems(Sorted);
   TItemArrayHelper.Sort(Sorted, TItemComparer.Construct(@CompareUnitPrices));
   Result := Default(TKnapsack);
   SetLength(Result.Amounts, Length(Items));

@@ -16,6 +16,21 @@ type
   end;
   TChange = array of TCoinGroup;
 
+// Bez tasowania biblioteczne Sort bywa kwadratowe, na przykład dla dwóch
+// sklejonych ciągów rosnących.
+procedure ShuffleDenominations(var Denominations: TIntegers);
+var
+  Saved, I, J: Integer;
+begin
+  for I := High(Denominations) downto 1 do
+  begin
+    J := Random(I + 1);
+    Saved := Denominations[I];
+    Denominations[I] := Denominations[J];
+    Denominations[J] := Saved;
+  end;
+end;
+
 // Zwraca False, gdy metoda utknie, choć inny zestaw monet może istnieć.
 function MakeGreedyChange(const Denominations: TIntegers; Amount: Integer;
   out Change: TChange): Boolean;
@@ -25,6 +40,7 @@ var
   Remaining, I: Integer;
 begin
   Ascending := Copy(Denominations);
+  ShuffleDenominations(Ascending);
   TIntegerArrayHelper.Sort(Ascending);
   Change := nil;
   Remaining := Amount;
