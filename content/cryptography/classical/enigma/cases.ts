@@ -1,5 +1,6 @@
+import {createHash} from 'node:crypto';
 import {createRandom, defineCases, formatLines, type TestCase} from '@cases';
-import {ALPHABET, pressKeys, type Settings} from './algorithm';
+import {ALPHABET, type Settings} from './algorithm';
 
 const ROTOR_PERIOD = 16900;
 
@@ -10,34 +11,49 @@ const DEFAULT_SETTINGS: Settings = {
   plugPairs: [],
 };
 
+function formatInput(
+  {rotorNumbers, rings, positions, plugPairs}: Settings,
+  text: string,
+): string {
+  return formatLines([
+    rotorNumbers.join(' '),
+    rings,
+    positions,
+    plugPairs.join(' '),
+    text,
+  ]);
+}
+
 function createCase(
   name: string,
-  {rotorNumbers, rings, positions, plugPairs}: Settings,
+  settings: Settings,
   text: string,
   result: string,
 ): TestCase {
   return {
     name,
-    input: formatLines([
-      rotorNumbers.join(' '),
-      rings,
-      positions,
-      plugPairs.join(' '),
-      text,
-    ]),
+    input: formatInput(settings, text),
     expected: formatLines([result]),
   };
 }
 
-/** The expected output comes from the simulator in `algorithm.ts`. */
-function createSimulatedCase(
+/** Encrypts `length` random letters and compares the output's SHA-256 digest. */
+function createDigestCase(
   name: string,
   settings: Settings,
   length: number,
+  expectedDigest: string,
 ): TestCase {
-  const text = createRandom(1).string(length, ALPHABET);
-  const letters = Array.from(pressKeys(settings, text), ({output}) => output);
-  return createCase(name, settings, text, letters.join(''));
+  return {
+    name,
+    input: formatInput(settings, createRandom(1).string(length, ALPHABET)),
+    check: ({output}) => {
+      const digest = createHash('sha256').update(output).digest('hex');
+      return digest === expectedDigest
+        ? null
+        : `the output's SHA-256 digest is ${digest}, expected ${expectedDigest}`;
+    },
+  };
 }
 
 export default defineCases({
@@ -86,7 +102,9 @@ export default defineCases({
       ALPHABET,
       'MCXJOBJEZNDCQJCOUEOEZNYDDU',
     ),
-    createSimulatedCase(
+    // The expected output comes from Py-Enigma, which accepts at most 10 plug
+    // pairs. These 13 equal ROT13, so ROT13 was applied to its input and output.
+    createDigestCase(
       'full rotor period with 13 plug pairs',
       {
         rotorNumbers: [3, 4, 2],
@@ -95,6 +113,7 @@ export default defineCases({
         plugPairs: 'AN BO CP DQ ER FS GT HU IV JW KX LY MZ'.split(' '),
       },
       ROTOR_PERIOD,
+      'b27f7b98aaac232cbf693218965150f818a3a71419051343a2a61898d1c993b1',
     ),
   ],
 });

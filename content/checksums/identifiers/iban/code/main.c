@@ -8,6 +8,7 @@
 #include <string.h>
 
 #define MAX_LINE_LENGTH 100
+#define MAX_UTF8_CHAR_BYTES 4
 #define DIGITS "0123456789"
 #define LETTERS "ABCDEFGHIJKLMNOPQRSTUVWXYZ"
 
@@ -57,7 +58,7 @@ static void normalize_iban(char *text) {
 }
 
 int main(void) {
-    char line[MAX_LINE_LENGTH + sizeof "\r\n"];
+    char line[MAX_LINE_LENGTH * MAX_UTF8_CHAR_BYTES + sizeof "\r\n"];
     if (fgets(line, sizeof line, stdin) == NULL) {
         return EXIT_FAILURE;
     }

@@ -7,6 +7,7 @@
 #include <string.h>
 
 #define MAX_LINE_LENGTH 100
+#define MAX_UTF8_CHAR_BYTES 4
 #define EAN_LENGTH 13
 #define DIGITS "0123456789"
 
@@ -56,7 +57,7 @@ static void remove_separators(char *text) {
 }
 
 int main(void) {
-    char line[MAX_LINE_LENGTH + sizeof "\r\n"];
+    char line[MAX_LINE_LENGTH * MAX_UTF8_CHAR_BYTES + sizeof "\r\n"];
     if (fgets(line, sizeof line, stdin) == NULL) {
         return EXIT_FAILURE;
     }

@@ -7,6 +7,7 @@
 #include <string.h>
 
 #define MAX_LINE_LENGTH 100
+#define MAX_UTF8_CHAR_BYTES 4
 
 static const int NIP_WEIGHTS[] = {6, 5, 7, 2, 3, 4, 5, 6, 7};
 static const int REGON_WEIGHTS[] = {8, 9, 2, 3, 4, 5, 6, 7};
@@ -59,7 +60,7 @@ static void remove_separators(char *text) {
 }
 
 int main(void) {
-    char line[MAX_LINE_LENGTH + sizeof "\r\n"];
+    char line[MAX_LINE_LENGTH * MAX_UTF8_CHAR_BYTES + sizeof "\r\n"];
     if (fgets(line, sizeof line, stdin) == NULL) {
         return EXIT_FAILURE;
     }

@@ -66,8 +66,8 @@ int main(void) {
         return EXIT_FAILURE;
     }
     for (int i = 0; i < query_count; i++) {
-        char pesel[32];
-        if (scanf("%31s", pesel) != 1) {
+        char pesel[121]; // 30 znaków UTF-8 to najwyżej 120 bajtów.
+        if (scanf("%120s", pesel) != 1) {
             return EXIT_FAILURE;
         }
         Person person;
