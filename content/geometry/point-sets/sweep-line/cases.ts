@@ -54,7 +54,7 @@ function createStaircaseCase(stepCount: number): TestCase {
 
 export default defineCases({
   input:
-    'Liczba odcinków $n$, a potem $n$ wierszy `x1 y1 x2 y2` z ich końcami w dowolnej kolejności. Każdy odcinek jest poziomy albo pionowy i ma dodatnią długość. Współrzędne są całkowite, od $-10^9$ do $10^9$.',
+    'Liczba odcinków $n \\le 10^5$, a potem $n$ wierszy `x1 y1 x2 y2` z ich końcami w dowolnej kolejności. Każdy odcinek jest poziomy albo pionowy i ma dodatnią długość. Współrzędne są całkowite, od $-10^9$ do $10^9$.',
   output:
     'Liczba par odcinków, poziomego i pionowego, które się przecinają lub stykają.',
   cases: [

@@ -25,6 +25,16 @@ function findThresholdByBruteForce(pixels: number[], maxValue: number): number {
   return costs.findIndex(cost => cost <= minCost + TIE_TOLERANCE);
 }
 
+function createUniformRows(
+  rowCount: number,
+  columnCount: number,
+  value: number,
+): number[][] {
+  return Array.from({length: rowCount}, () =>
+    Array.from({length: columnCount}, () => value),
+  );
+}
+
 function createCase(
   name: string,
   maxValue: number,
@@ -64,6 +74,11 @@ export default defineCases({
     ]),
     createCase('pixel equal to the threshold', 255, [[40, 200, 200, 40, 200]]),
     createCase('tie between two partitions', 255, [[10], [20], [30]]),
+    createCase('tie with numerators beyond double precision', 255, [
+      ...createUniformRows(15, 41, 0),
+      ...createUniformRows(25, 41, 102),
+      ...createUniformRows(5, 41, 255),
+    ]),
     createCase('highest possible threshold', 255, [[255, 254, 255]]),
     {
       ...createCase(

@@ -5,6 +5,8 @@ import java.util.Arrays;
 import java.util.Scanner;
 
 public class Main {
+    static final double TIE_TOLERANCE = 1e-14;
+
     static int findOtsuThreshold(int[] pixels, int maxValue) {
         long[] histogram = new long[maxValue + 1];
         long totalSum = 0;
@@ -28,7 +30,8 @@ public class Main {
             // Kwadrat tej różnicy może nie zmieścić się w 64 bitach.
             double difference = darkCount * lightSum - lightCount * darkSum;
             double score = difference * difference / (darkCount * lightCount);
-            if (score > bestScore) {
+            // Margines sprawia, że o remisie nie rozstrzyga zaokrąglenie.
+            if (score > bestScore * (1 + TIE_TOLERANCE)) {
                 bestScore = score;
                 threshold = t;
             }

@@ -6,6 +6,7 @@
 #include <stdlib.h>
 
 #define LEVEL_COUNT 256
+#define TIE_TOLERANCE 1e-14
 
 int find_otsu_threshold(const unsigned char pixels[], int n) {
     long long histogram[LEVEL_COUNT] = {0};
@@ -30,7 +31,8 @@ int find_otsu_threshold(const unsigned char pixels[], int n) {
         // Kwadrat tej różnicy może nie zmieścić się w 64 bitach.
         double difference = dark_count * light_sum - light_count * dark_sum;
         double score = difference * difference / (dark_count * light_count);
-        if (score > best_score) {
+        // Margines sprawia, że o remisie nie rozstrzyga zaokrąglenie.
+        if (score > best_score * (1 + TIE_TOLERANCE)) {
             best_score = score;
             threshold = t;
         }

@@ -6,6 +6,8 @@
 #include <string>
 #include <vector>
 
+constexpr double TIE_TOLERANCE = 1e-14;
+
 int find_otsu_threshold(const std::vector<int>& pixels, int max_value) {
     std::vector<long long> histogram(max_value + 1);
     for (const int value : pixels) {
@@ -28,7 +30,8 @@ int find_otsu_threshold(const std::vector<int>& pixels, int max_value) {
         // Kwadrat tej różnicy może nie zmieścić się w 64 bitach.
         double difference = dark_count * light_sum - light_count * dark_sum;
         double score = difference * difference / (dark_count * light_count);
-        if (score > best_score) {
+        // Margines sprawia, że o remisie nie rozstrzyga zaokrąglenie.
+        if (score > best_score * (1 + TIE_TOLERANCE)) {
             best_score = score;
             threshold = t;
         }

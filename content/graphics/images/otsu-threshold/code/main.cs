@@ -7,6 +7,8 @@ using System.Text.RegularExpressions;
 
 static class Program
 {
+    const double TieTolerance = 1e-14;
+
     static int FindOtsuThreshold(int[] pixels, int maxValue)
     {
         var histogram = new long[maxValue + 1];
@@ -34,7 +36,8 @@ static class Program
             // Kwadrat tej różnicy może nie zmieścić się w 64 bitach.
             double difference = darkCount * lightSum - lightCount * darkSum;
             double score = difference * difference / (darkCount * lightCount);
-            if (score > bestScore)
+            // Margines sprawia, że o remisie nie rozstrzyga zaokrąglenie.
+            if (score > bestScore * (1 + TieTolerance))
             {
                 bestScore = score;
                 threshold = t;

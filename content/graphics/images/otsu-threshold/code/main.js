@@ -5,6 +5,8 @@
 
 const fs = require('node:fs');
 
+const TIE_TOLERANCE = 1e-14;
+
 function findOtsuThreshold(pixels, maxValue) {
   const histogram = new Array(maxValue + 1).fill(0);
   let totalSum = 0;
@@ -27,8 +29,8 @@ function findOtsuThreshold(pixels, maxValue) {
     }
     const difference = darkCount * lightSum - lightCount * darkSum;
     const score = difference ** 2 / (darkCount * lightCount);
-    // Ostra nierówność zostawia najmniejszy z równie dobrych progów.
-    if (score > bestScore) {
+    // Margines sprawia, że o remisie nie rozstrzyga zaokrąglenie.
+    if (score > bestScore * (1 + TIE_TOLERANCE)) {
       bestScore = score;
       threshold = t;
     }

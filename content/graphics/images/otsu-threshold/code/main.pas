@@ -8,6 +8,9 @@ program Main;
 uses
   SysUtils;
 
+const
+  TieTolerance = 1e-14;
+
 type
   THistogram = array[Byte] of Int64;
 
@@ -41,7 +44,8 @@ begin
     // Kwadrat tej różnicy może nie zmieścić się w 64 bitach.
     Difference := DarkCount * LightSum - LightCount * DarkSum;
     Score := Sqr(Difference) / (DarkCount * LightCount);
-    if Score > BestScore then
+    // Margines sprawia, że o remisie nie rozstrzyga zaokrąglenie.
+    if Score > BestScore * (1 + TieTolerance) then
     begin
       BestScore := Score;
       Result := T;

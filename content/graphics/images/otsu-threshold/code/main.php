@@ -4,6 +4,8 @@
 // Wyjście: czarno-biały obraz PGM z progiem t w komentarzu.
 declare(strict_types=1);
 
+const TIE_TOLERANCE = 1e-14;
+
 /** @param list<int> $pixels */
 function findOtsuThreshold(array $pixels, int $maxValue): int
 {
@@ -28,7 +30,8 @@ function findOtsuThreshold(array $pixels, int $maxValue): int
         // Kwadrat tej różnicy może nie zmieścić się w 64 bitach.
         $difference = (float) ($darkCount * $lightSum - $lightCount * $darkSum);
         $score = $difference ** 2 / ($darkCount * $lightCount);
-        if ($score > $bestScore) {
+        // Margines sprawia, że o remisie nie rozstrzyga zaokrąglenie.
+        if ($score > $bestScore * (1 + TIE_TOLERANCE)) {
             $bestScore = $score;
             $threshold = $t;
         }

@@ -9,6 +9,8 @@ Imports System.Linq
 Imports System.Text.RegularExpressions
 
 Module Program
+    Const TieTolerance As Double = 1.0E-14
+
     Function FindOtsuThreshold(
         pixels As Integer(), maxValue As Integer
     ) As Integer
@@ -32,7 +34,8 @@ Module Program
             ' Kwadrat tej różnicy może nie zmieścić się w 64 bitach.
             Dim difference = CDbl(darkCount * lightSum - lightCount * darkSum)
             Dim score = difference * difference / (darkCount * lightCount)
-            If score > bestScore Then
+            ' Margines sprawia, że o remisie nie rozstrzyga zaokrąglenie.
+            If score > bestScore * (1 + TieTolerance) Then
                 bestScore = score
                 threshold = t
             End If
