@@ -87,9 +87,9 @@ function createRandomPoints(count: number, dimension: number): Point[] {
 
 export default defineCases({
   input:
-    'Dodatnie liczby $n$, $d$ i $k$, potem $n$ punktów, a na końcu $k$ środków początkowych. Każdy punkt i środek to $d$ liczb rzeczywistych.',
+    'Dodatnie liczby $n$, $d$ i $k$, potem $n$ punktów, a na końcu $k$ środków początkowych. Każdy punkt i środek to $d$ liczb rzeczywistych. Moduły współrzędnych nie przekraczają $10^6$.',
   output:
-    'Koszt $J$, pod nim numery skupień kolejnych punktów, a dalej $k$ środków, po jednym w wierszu. Liczby rzeczywiste mają cztery cyfry po kropce.',
+    'Koszt $J$, pod nim numery skupień kolejnych punktów, a dalej $k$ środków, po jednym w wierszu. Liczby rzeczywiste mają cztery cyfry po kropce. Odległości są liczone w typie `double`, więc o remisie między środkami może rozstrzygnąć błąd zaokrąglenia.',
   tolerance: 1e-4,
   cases: [
     createCase(

@@ -55,7 +55,7 @@ function createCase(
 
 export default defineCases({
   input:
-    'Liczba stron $n \\ge 1$, liczba linków $m$ i współczynnik $0 \\le d < 1$ zapisany z kropką. Potem $m$ par $u$, $v$, z których każda oznacza link ze strony $u$ do $v$. Strony mają numery od $0$, a powtórzony link liczy się wielokrotnie.',
+    'Liczba stron $n \\ge 1$, liczba linków $m$ i współczynnik $0 \\le d < 1$ zapisany z kropką. Potem $m$ par $u$, $v$, z których każda oznacza link ze strony $u$ do $v$. Strony mają numery od $0$, a powtórzony link liczy się wielokrotnie. Im $d$ bliższe 1, tym dłużej trwają obliczenia, dlatego zakładamy $d \\le 0{,}999$.',
   output:
     'Rangi kolejnych stron z sześcioma cyframi po kropce, obliczone dla $\\varepsilon = 10^{-10}$.',
   tolerance: 2e-6,

@@ -23,7 +23,8 @@ function createCase(name: string, n: number, k: number): TestCase {
 }
 
 export default defineCases({
-  input: 'Liczba $n$ od 0 do 66 i liczba całkowita $k$.',
+  input:
+    'Liczba $n$ od 0 do 66 i liczba całkowita $k$. Zakładamy, że $|k| \\le 10^9$.',
   output:
     'Symbol $\\binom{n}{k}$ obliczony mnożeniem i dzieleniem, a pod nim cały wiersz numer $n$ trójkąta Pascala. Dla $k < 0$ i dla $k > n$ symbol jest równy `0`.',
   cases: [

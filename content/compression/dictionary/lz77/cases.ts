@@ -42,7 +42,7 @@ function createCase(
 
 export default defineCases({
   input:
-    'W pierwszym wierszu dwie dodatnie liczby: rozmiar okna $W$ i największa długość dopasowania $M$. W drugim tekst ze znaków ASCII.',
+    'W pierwszym wierszu dwie dodatnie liczby: rozmiar okna $W$ i największa długość dopasowania $M$. W drugim tekst ze znaków ASCII. Liczby $W$ i $M$ nie przekraczają $10^9$.',
   output:
     'Trójki złożone z odległości, długości i znaku, a pod nimi tekst, który odtworzył z nich dekoder.',
   cases: [

@@ -43,7 +43,7 @@ const randomWords = random.array(2000, () => random.string(6));
 
 export default defineCases({
   input:
-    'Liczba bitów $m \\ge 1$, liczba funkcji $k \\ge 1$ i liczba poleceń $q$. Dalej $q$ wierszy `+ x` (dodaj) lub `? x` (sprawdź), gdzie $x$ to słowo bez spacji, zajmujące do 100 bajtów w UTF-8.',
+    'Liczba bitów $m \\ge 1$, liczba funkcji $k \\ge 1$ i liczba poleceń $q$. Dalej $q$ wierszy `+ x` (dodaj) lub `? x` (sprawdź), gdzie $x$ to słowo bez spacji, zajmujące do 100 bajtów w UTF-8. Zakładamy, że $m \\le 10^6$ oraz $k \\le 100$.',
   output:
     'Dla każdego `?` wiersz `NIE`, gdy słowa na pewno nie dodano, albo `TAK`, gdy wszystkie jego bity są ustawione.',
   cases: [

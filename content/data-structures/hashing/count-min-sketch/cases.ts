@@ -46,7 +46,7 @@ function createRandomCase(
 
 export default defineCases({
   input:
-    'Dodatnie wymiary $d$ i $w$ oraz liczba poleceń $q$. Każde zajmuje wiersz: `+ x c` dolicza kluczowi $x$ kolejne $c \\ge 0$ wystąpień, a `? x` pyta o ich sumę. Klucze spełniają $0 \\le x < 2^{31} - 1$, a suma wszystkich $c$ jest mniejsza niż $2^{53}$.',
+    'Dodatnie wymiary $d$ i $w$ oraz liczba poleceń $q$. Każde zajmuje wiersz: `+ x c` dolicza kluczowi $x$ kolejne $c \\ge 0$ wystąpień, a `? x` pyta o ich sumę. Klucze spełniają $0 \\le x < 2^{31} - 1$, a suma wszystkich $c$ jest mniejsza niż $2^{53}$. Wymiary spełniają $d \\le 100$ oraz $dw \\le 10^6$.',
   output: 'Dla każdego `?` wiersz z najmniejszym z liczników klucza.',
   cases: [
     {

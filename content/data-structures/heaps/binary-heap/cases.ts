@@ -85,7 +85,7 @@ function createRandomUpdate(): Command {
 
 export default defineCases({
   input:
-    'Liczba $n$ oraz $n$ liczb całkowitych, z których powstaje kopiec. Dalej liczba $q$ i $q$ poleceń, po jednym w wierszu: `push x` wstawia $x$, `pop` pobiera minimum, a `top` tylko je odczytuje. Polecenie `remove x` usuwa jedno wystąpienie $x$, a `change x y` zmienia je na $y$.',
+    'Liczba $n$ oraz $n$ liczb całkowitych, z których powstaje kopiec. Dalej liczba $q$ i $q$ poleceń, po jednym w wierszu: `push x` wstawia $x$, `pop` pobiera minimum, a `top` tylko je odczytuje. Polecenie `remove x` usuwa jedno wystąpienie $x$, a `change x y` zmienia je na $y$. Klucze są całkowite i mają moduły mniejsze niż $2^{53}$.',
   output:
     'Dla każdego `pop` i `top` wiersz z najmniejszym kluczem albo `BRAK`, gdy kopiec jest pusty. Polecenia `remove` i `change` wypisują `BRAK`, jeśli nie znajdą klucza. W ostatnim wierszu końcowa zawartość tablicy.',
   cases: [

@@ -68,7 +68,7 @@ function pickCommandName(pushProbability: number): string {
 
 export default defineCases({
   input:
-    'Liczba pustych na początku kopców $k$ (numerujemy je od 0), liczba poleceń $q$ i $q$ wierszy. Pierwszy argument polecenia to numer kopca. `push a x` wstawia element z kluczem $x$; elementy dostają kolejne numery od 0, wspólne dla wszystkich kopców. `pop a` pobiera minimum, `top a` je pokazuje, a `merge a b` dołącza kopiec $b$ do $a$. `decrease a i x` zmniejsza do $x$ klucz elementu $i$, a `remove a i` go usuwa; element musi wtedy należeć do kopca $a$.',
+    'Liczba pustych na początku kopców $k$ (numerujemy je od 0), liczba poleceń $q$ i $q$ wierszy. Pierwszy argument polecenia to numer kopca. `push a x` wstawia element z kluczem $x$; elementy dostają kolejne numery od 0, wspólne dla wszystkich kopców. `pop a` pobiera minimum, `top a` je pokazuje, a `merge a b` dołącza kopiec $b$ do $a$. `decrease a i x` zmniejsza do $x$ klucz elementu $i$, a `remove a i` go usuwa; element musi wtedy należeć do kopca $a$. Klucze są całkowite i mają moduły mniejsze niż $2^{53}$.',
   output:
     'Dla `pop` i `top` najmniejszy klucz i numer jego elementu (przy remisie dowolnego), a dla pustego kopca `BRAK`.',
   cases: [

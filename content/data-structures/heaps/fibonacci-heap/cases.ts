@@ -100,7 +100,7 @@ const pathCommands = createPathCommands(2000);
 
 export default defineCases({
   input:
-    'W pierwszym wierszu liczba kopców $k$ i liczba poleceń $q$, w kolejnych – polecenia dla kopca o numerze $a$, od 0 do $k - 1$. `push a x` tworzy węzeł z kluczem $x$, a `merge a b` przejmuje węzły kopca $b$. `top a` odczytuje minimum, a `pop a` także je usuwa. Węzły numerujemy od 0 w kolejności tworzenia. `decrease a i x` obniża do $x$ klucz węzła $i$, a `remove a i` usuwa ten węzeł; musi on leżeć w kopcu $a$.',
+    'W pierwszym wierszu liczba kopców $k$ i liczba poleceń $q$, w kolejnych – polecenia dla kopca o numerze $a$, od 0 do $k - 1$. `push a x` tworzy węzeł z kluczem $x$, a `merge a b` przejmuje węzły kopca $b$. `top a` odczytuje minimum, a `pop a` także je usuwa. Węzły numerujemy od 0 w kolejności tworzenia. `decrease a i x` obniża do $x$ klucz węzła $i$, a `remove a i` usuwa ten węzeł; musi on leżeć w kopcu $a$. Klucze są całkowite i mają moduły mniejsze niż $2^{53}$.',
   output:
     'Dla `top` i `pop` klucz oraz numer węzła z minimum albo `BRAK`. Spośród równych kluczy program może wybrać dowolny.',
   cases: [

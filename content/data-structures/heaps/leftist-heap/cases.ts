@@ -49,7 +49,7 @@ function createRandomCommand(heapCount: number, maxKey: number): Command {
 
 export default defineCases({
   input:
-    'Liczba kopców $k$ i liczba poleceń $q$, a potem po jednym poleceniu w wierszu. Kopce mają numery od 0 i na początku są puste. `push a x` wstawia do kopca $a$ liczbę całkowitą $x$, `pop a` pobiera jego minimum, `top a` je odczytuje, a `merge a b` przenosi do niego całą zawartość kopca $b$. Polecenie `push_all a m` wstawia naraz $m$ liczb podanych dalej w tym samym wierszu.',
+    'Liczba kopców $k$ i liczba poleceń $q$, a potem po jednym poleceniu w wierszu. Kopce mają numery od 0 i na początku są puste. `push a x` wstawia do kopca $a$ liczbę całkowitą $x$, `pop a` pobiera jego minimum, `top a` je odczytuje, a `merge a b` przenosi do niego całą zawartość kopca $b$. Polecenie `push_all a m` wstawia naraz $m$ liczb podanych dalej w tym samym wierszu. Klucze są całkowite i mają moduły mniejsze niż $2^{53}$.',
   output:
     'Po jednym wierszu dla `pop` i `top`: najmniejszy klucz wskazanego kopca albo `BRAK`, jeśli nie ma w nim żadnego.',
   cases: [

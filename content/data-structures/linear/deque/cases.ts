@@ -45,7 +45,7 @@ function createRandomCommand(
 
 export default defineCases({
   input:
-    'W pierwszym wierszu $q$, w następnych $q$ poleceń. `push_front x` i `push_back x` dodają liczbę całkowitą z przodu i z tyłu, `pop_front` i `pop_back` pobierają skrajny element, `front` i `back` tylko go odczytują, a `get i` odczytuje element o numerze $i$, licząc od zera.',
+    'W pierwszym wierszu $q$, w następnych $q$ poleceń. `push_front x` i `push_back x` dodają liczbę całkowitą z przodu i z tyłu, `pop_front` i `pop_back` pobierają skrajny element, `front` i `back` tylko go odczytują, a `get i` odczytuje element o numerze $i$, licząc od zera. Moduły elementów są mniejsze niż $2^{53}$.',
   output:
     'Każda pobrana lub odczytana wartość w osobnym wierszu, a jeśli nie istnieje, `BRAK`. Ostatni wiersz to zawartość kolejki od przodu do tyłu.',
   cases: [

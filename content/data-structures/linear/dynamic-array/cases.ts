@@ -53,7 +53,7 @@ function createRandomCommand(): Command {
 
 export default defineCases({
   input:
-    'Liczba poleceń $q$, a w kolejnych wierszach polecenia: `append x` (dopisz), `insert i x` (wstaw), `remove i` (usuń), `get i` (odczytaj) lub `set i x` (zmień). Indeksy liczymy od zera, a $x$ jest liczbą całkowitą.',
+    'Liczba poleceń $q$, a w kolejnych wierszach polecenia: `append x` (dopisz), `insert i x` (wstaw), `remove i` (usuń), `get i` (odczytaj) lub `set i x` (zmień). Indeksy liczymy od zera, a $x$ jest liczbą całkowitą. Moduły elementów są mniejsze niż $2^{53}$.',
   output:
     'Wartość elementu dla każdego `get` i `remove` oraz `BRAK` dla każdego polecenia z indeksem poza zakresem. Na końcu wiersz z rozmiarem i pojemnością oraz wiersz z elementami.',
   cases: [

@@ -22,7 +22,7 @@ function createCase(
 
 export default defineCases({
   input:
-    'Długość ciągu $n$ i długość okna $k \\ge 1$, a po nich $n$ liczb całkowitych.',
+    'Długość ciągu $n$ i długość okna $k \\ge 1$, a po nich $n$ liczb całkowitych. Moduły elementów są mniejsze niż $2^{53}$.',
   output:
     'Maksima kolejnych okien w jednym wierszu. Dla $k > n$ nie ma żadnego okna i wiersz jest pusty.',
   cases: [

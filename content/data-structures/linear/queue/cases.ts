@@ -40,7 +40,7 @@ function createRandomCase(
 
 export default defineCases({
   input:
-    'Pojemność $c \\ge 1$ i liczba poleceń $q$. W każdym z $q$ następnych wierszy `enqueue x` (dodaj liczbę całkowitą $x$), `dequeue` (pobierz), `front` (odczytaj początek) albo `size` (podaj długość).',
+    'Pojemność $c \\ge 1$ i liczba poleceń $q$. W każdym z $q$ następnych wierszy `enqueue x` (dodaj liczbę całkowitą $x$), `dequeue` (pobierz), `front` (odczytaj początek) albo `size` (podaj długość). Zakładamy, że $c \\le 10^6$ oraz $|x| < 2^{53}$.',
   output:
     'Odpowiedzi na `dequeue`, `front` i `size` w osobnych wierszach. Gdy kolejka jest pusta, dwa pierwsze dają `BRAK`. Odrzucone `enqueue` daje `NIE`, a udane niczego nie wypisuje.',
   cases: [

@@ -49,7 +49,7 @@ function createRandomCommand(): Command {
 
 export default defineCases({
   input:
-    'Liczba poleceń $q$ i po jednym poleceniu w wierszu: `push_front x` i `push_back x` dodają liczbę całkowitą z przodu i z tyłu, `insert_after y x` wstawia $x$ za pierwszym $y$, `pop_front` usuwa głowę, `remove x` usuwa pierwsze $x$, `find x` go szuka, a `reverse` odwraca listę.',
+    'Liczba poleceń $q$ i po jednym poleceniu w wierszu: `push_front x` i `push_back x` dodają liczbę całkowitą z przodu i z tyłu, `insert_after y x` wstawia $x$ za pierwszym $y$, `pop_front` usuwa głowę, `remove x` usuwa pierwsze $x$, `find x` go szuka, a `reverse` odwraca listę. Moduły elementów są mniejsze niż $2^{53}$.',
   output:
     'Usunięta wartość dla `pop_front`, `TAK` albo `NIE` dla `find` oraz `BRAK` dla każdego wstawienia lub usunięcia, którego nie da się wykonać. W ostatnim wierszu lista od głowy do ogona.',
   cases: [

@@ -47,7 +47,7 @@ const ascendingKeys = random.array(2000, index => index);
 
 export default defineCases({
   input:
-    'Liczba poleceń $q$ i same polecenia: `+ x` wstawia klucz całkowity $x$, `- x` go usuwa, a `? x` sprawdza, czy jest na liście.',
+    'Liczba poleceń $q$ i same polecenia: `+ x` wstawia klucz całkowity $x$, `- x` go usuwa, a `? x` sprawdza, czy jest na liście. Klucze spełniają $|x| < 2^{53}$.',
   output:
     'Dla każdego `?` wiersz `TAK` albo `NIE`. Potem klucze z niepustych poziomów końcowej listy, od najwyższego, każdy poziom w osobnym wierszu.',
   cases: [

@@ -85,7 +85,7 @@ const sortedEntries = random.array<Entry>(5000, index => [
 
 export default defineCases({
   input:
-    'Wymiary $n, m \\ge 1$ i liczba trójek $t$. Dalej $t$ trójek `i j v`, z których powstaje macierz, oraz liczba $u$ i $u$ przypisań `i j v`, z których każde ustawia $A[i][j] = v$. Na końcu $m$ elementów wektora $x$, liczba pytań $q$ oraz $q$ par `i j`. Wszystkie liczby są całkowite, a indeksy liczymy od 0.',
+    'Wymiary $n, m \\ge 1$ i liczba trójek $t$. Dalej $t$ trójek `i j v`, z których powstaje macierz, oraz liczba $u$ i $u$ przypisań `i j v`, z których każde ustawia $A[i][j] = v$. Na końcu $m$ elementów wektora $x$, liczba pytań $q$ oraz $q$ par `i j`. Wszystkie liczby są całkowite, a indeksy liczymy od 0. Moduły wszystkich liczb, iloczynów i sum częściowych muszą być mniejsze niż $2^{53}$.',
   output:
     'W czterech wierszach tablice $P$, $K$ i $W$ oraz iloczyn $Ax$. Potem dla każdego pytania wiersz z wartością $A[i][j]$.',
   cases: [

@@ -34,7 +34,7 @@ function createRandomCommand(pushProbability: number): Command {
 
 export default defineCases({
   input:
-    'Liczba $q$, a pod nią $q$ poleceń: `push x` wkłada liczbę całkowitą $x$, `pop` zdejmuje element, `top` odczytuje szczyt, a `size` pyta o liczbę elementów.',
+    'Liczba $q$, a pod nią $q$ poleceń: `push x` wkłada liczbę całkowitą $x$, `pop` zdejmuje element, `top` odczytuje szczyt, a `size` pyta o liczbę elementów. Moduły elementów są mniejsze niż $2^{53}$.',
   output:
     'Po jednym wierszu dla `pop`, `top` i `size`. Na pustym stosie `pop` i `top` dają `BRAK`.',
   cases: [

@@ -66,7 +66,7 @@ const ascendingKeys = random.array(2000, index => index);
 
 export default defineCases({
   input:
-    'Liczba poleceń $q$, a po niej $q$ poleceń: `+ x` wstawia liczbę całkowitą $x$, `- x` ją usuwa, a `? x` pyta, czy jest w zbiorze.',
+    'Liczba poleceń $q$, a po niej $q$ poleceń: `+ x` wstawia liczbę całkowitą $x$, `- x` ją usuwa, a `? x` pyta, czy jest w zbiorze. Klucze spełniają $|x| < 2^{53}$.',
   output:
     'Dla każdego pytania wiersz `TAK` albo `NIE`. W ostatnim wierszu klucze końcowego drzewa w kolejności preorder, która jednoznacznie wyznacza jego kształt.',
   cases: [

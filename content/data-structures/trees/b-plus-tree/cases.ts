@@ -89,7 +89,7 @@ const shuffledKeys = random.shuffle(ascendingKeys.slice(0, 300));
 
 export default defineCases({
   input:
-    'Liczba $q$, a potem $q$ poleceń na liczbach całkowitych: `+ x` wstawia klucz, `- x` go usuwa, `? x` o niego pyta, a `P a b` prosi o klucze z przedziału $[a, b]$. Drzewo ma rząd $d = 2$.',
+    'Liczba $q$, a potem $q$ poleceń na liczbach całkowitych: `+ x` wstawia klucz, `- x` go usuwa, `? x` o niego pyta, a `P a b` prosi o klucze z przedziału $[a, b]$. Drzewo ma rząd $d = 2$. Klucze spełniają $|x| < 2^{53}$.',
   output:
     'Wiersz `TAK` albo `NIE` dla każdego `?` i wiersz z rosnącą listą kluczy dla każdego `P`. Na końcu poziomy drzewa, od korzenia do liści. Listy i węzły są ujęte w nawiasy kwadratowe.',
   cases: [

@@ -75,7 +75,7 @@ const shuffledKeys = random.shuffle(ascendingKeys.slice(0, 16));
 
 export default defineCases({
   input:
-    'Liczba $q$ oraz $q$ poleceń z kluczami całkowitymi: wstawienie `+ x`, usunięcie `- x` lub pytanie `? x`. Programy budują drzewo o stopniu minimalnym $t = 2$.',
+    'Liczba $q$ oraz $q$ poleceń z kluczami całkowitymi: wstawienie `+ x`, usunięcie `- x` lub pytanie `? x`. Programy budują drzewo o stopniu minimalnym $t = 2$. Klucze spełniają $|x| < 2^{53}$.',
   output:
     'Odpowiedzi `TAK` lub `NIE`, każda w swoim wierszu. Potem kolejne poziomy drzewa, od korzenia; klucze jednego węzła stoją w nawiasach kwadratowych.',
   cases: [

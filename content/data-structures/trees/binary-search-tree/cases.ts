@@ -74,7 +74,7 @@ function createCommands(symbol: string, keys: number[]): Command[] {
 
 export default defineCases({
   input:
-    'Liczba $q$ i $q$ poleceń, każde z liczbą całkowitą $x$: `+ x` wstawia klucz, `- x` go usuwa, `? x` go szuka, `> x` pyta o następnik, a `< x` o poprzednik.',
+    'Liczba $q$ i $q$ poleceń, każde z liczbą całkowitą $x$: `+ x` wstawia klucz, `- x` go usuwa, `? x` go szuka, `> x` pyta o następnik, a `< x` o poprzednik. Klucze spełniają $|x| < 2^{53}$.',
   output:
     'Dla `?` wiersz `TAK` albo `NIE`, a dla `>` i `<` znaleziony klucz albo `BRAK`. Na końcu klucze w kolejności preorder: wstawione w tej kolejności dadzą to samo drzewo.',
   cases: [

@@ -45,7 +45,7 @@ const descendingKeys = ascendingKeys.map(key => -1 - key);
 
 export default defineCases({
   input:
-    'Liczba poleceń $q$, a potem $q$ wierszy: `insert x` (wstaw liczbę całkowitą), `remove x` (usuń jedno jej wystąpienie, jeśli istnieje), `select k` (wybierz) albo `rank x` (podaj rangę).',
+    'Liczba poleceń $q$, a potem $q$ wierszy: `insert x` (wstaw liczbę całkowitą), `remove x` (usuń jedno jej wystąpienie, jeśli istnieje), `select k` (wybierz) albo `rank x` (podaj rangę). Moduły elementów są mniejsze niż $2^{53}$.',
   output:
     'Dla `select` klucz o indeksie $k$, licząc od 0, albo `BRAK`, gdy takiego indeksu nie ma. Dla `rank` liczba kluczy mniejszych od $x$.',
   cases: [

@@ -74,7 +74,7 @@ const shuffledKeys = random.shuffle(ascendingKeys.slice(0, 500));
 
 export default defineCases({
   input:
-    'Liczba $q$, a potem $q$ poleceń dotyczących zbioru liczb całkowitych: `+ x` (wstaw), `- x` (usuń) albo `? x` (sprawdź).',
+    'Liczba $q$, a potem $q$ poleceń dotyczących zbioru liczb całkowitych: `+ x` (wstaw), `- x` (usuń) albo `? x` (sprawdź). Klucze spełniają $|x| < 2^{53}$.',
   output:
     'Po jednym wierszu `TAK` lub `NIE` na każde `?`. Na końcu klucze drzewa w kolejności preorder; gwiazdka oznacza węzeł czerwony.',
   cases: [

@@ -73,7 +73,7 @@ const oddKeys = ascendingKeys.filter(key => key % 2 === 1);
 
 export default defineCases({
   input:
-    'Liczba poleceń $q$ i same polecenia: `+ x` dodaje do zbioru liczbę całkowitą $x$, `- x` ją usuwa, `? x` jej szuka.',
+    'Liczba poleceń $q$ i same polecenia: `+ x` dodaje do zbioru liczbę całkowitą $x$, `- x` ją usuwa, `? x` jej szuka. Klucze spełniają $|x| < 2^{53}$.',
   output:
     'Wynik każdego wyszukiwania (`TAK` lub `NIE`) w osobnym wierszu, a pod nimi klucze w kolejności preorder, czyli począwszy od korzenia.',
   cases: [

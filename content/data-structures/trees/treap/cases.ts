@@ -50,7 +50,7 @@ const ascendingKeys = random.array(2000, index => index);
 
 export default defineCases({
   input:
-    'Liczba $q$, a za nią $q$ poleceń. Każde to znak i klucz całkowity: `+ x` oznacza wstawienie, `- x` usunięcie, a `? x` wyszukanie.',
+    'Liczba $q$, a za nią $q$ poleceń. Każde to znak i klucz całkowity: `+ x` oznacza wstawienie, `- x` usunięcie, a `? x` wyszukanie. Klucze spełniają $|x| < 2^{53}$.',
   output:
     'Po każdym wyszukaniu wiersz `TAK` albo `NIE`. Ostatni wiersz podaje klucze drzewca w kolejności preorder; zależy ona od ziarna generatora.',
   cases: [

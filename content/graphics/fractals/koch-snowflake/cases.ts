@@ -43,7 +43,7 @@ function createCase(name: string, level: number, side: number): TestCase {
 
 export default defineCases({
   input:
-    'Stopień $n$ (od 0 do 9) i bok trójkąta $a$, dodatnia liczba rzeczywista.',
+    'Stopień $n$ (od 0 do 9) i bok trójkąta $a$, dodatnia liczba rzeczywista. Bok nie przekracza $10^6$.',
   output:
     'Współrzędne $x$ i $y$ każdego z $3 \\cdot 4^n$ wierzchołków płatka, z czterema cyframi po kropce. Obchodzimy go od punktu $(0, 0)$ zgodnie z ruchem wskazówek zegara.',
   tolerance: 1e-4,

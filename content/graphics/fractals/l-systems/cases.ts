@@ -76,7 +76,7 @@ function createCase(
 
 export default defineCases({
   input:
-    'W pierwszym wierszu liczba pokoleń $n$ i kąt w stopniach, w drugim aksjomat, w trzecim liczba reguł. Każda reguła zajmuje wiersz: znak inny niż nawias, a po spacji jego niepusty zamiennik. Aksjomat i zamienniki mają do 255 znaków i składają się z liter A–Z, plusów, minusów i poprawnie sparowanych nawiasów kwadratowych.',
+    'W pierwszym wierszu liczba pokoleń $n$ i kąt w stopniach, w drugim aksjomat, w trzecim liczba reguł. Każda reguła zajmuje wiersz: znak inny niż nawias, a po spacji jego niepusty zamiennik. Aksjomat i zamienniki mają do 255 znaków i składają się z liter A–Z, plusów, minusów i poprawnie sparowanych nawiasów kwadratowych. Napis może rosnąć wykładniczo, a w żadnym pokoleniu nie powinien przekroczyć $100\\,000$ znaków.',
   output:
     'Napis po $n$ pokoleniach, a pod nim odcinki w kolejności rysowania: współrzędne początku i końca, z czterema cyframi po kropce.',
   tolerance: 1e-4,

@@ -50,7 +50,7 @@ const randomX = random.integers(5000, -1000, 1000);
 
 export default defineCases({
   input:
-    'Liczba pomiarów $n$, a po niej $n$ par liczb rzeczywistych $x_i$, $y_i$.',
+    'Liczba pomiarów $n$, a po niej $n$ par liczb rzeczywistych $x_i$, $y_i$. Moduły danych i wyników, także pośrednich, nie mogą przekroczyć $10^{20}$.',
   output:
     'W pierwszym wierszu $a$ i $b$, w drugim suma kwadratów reszt, z sześcioma cyframi po kropce. Jeśli nie ma dwóch różnych $x_i$, słowo `BRAK`.',
   tolerance: 1e-6,

@@ -25,7 +25,7 @@ function createRandomCase(): TestCase {
 
 export default defineCases({
   input:
-    'Liczba $n \\ge 0$, a po niej $n$ składników z kropką dziesiętną lub w zapisie wykładniczym. W przykładzie sześć kursów rowerzysty dodajemy do $10^{15}$, a na końcu odejmujemy ten stan początkowy.',
+    'Liczba $n \\ge 0$, a po niej $n$ składników z kropką dziesiętną lub w zapisie wykładniczym. W przykładzie sześć kursów rowerzysty dodajemy do $10^{15}$, a na końcu odejmujemy ten stan początkowy. Suma modułów składników nie może przekroczyć $10^{20}$.',
   output:
     'Zwykła suma, a pod nią suma Kahana, obie z sześcioma cyframi po kropce.',
   tolerance: 1e-6,

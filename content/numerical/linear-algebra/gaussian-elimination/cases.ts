@@ -33,9 +33,9 @@ function createRandomCase(name: string, n: number): TestCase {
 
 export default defineCases({
   input:
-    'Liczba równań $n \\ge 1$, a potem dla każdego równania $n$ współczynników i wyraz wolny. Ułamki zapisujemy z kropką.',
+    'Liczba równań $n \\ge 1$, a potem dla każdego równania $n$ współczynników i wyraz wolny. Ułamki zapisujemy z kropką. Moduły danych i wyników, także pośrednich, nie mogą przekroczyć $10^{20}$.',
   output:
-    'Niewiadome z sześcioma cyframi po kropce, `BRAK` dla układu sprzecznego albo `INF` dla nieoznaczonego. Zapis `-0.000000` oznacza zero.',
+    'Niewiadome z sześcioma cyframi po kropce, `BRAK` dla układu sprzecznego albo `INF` dla nieoznaczonego. Zapis `-0.000000` oznacza zero. Ustalając rodzaj układu, za zero uznajemy każdą obliczoną liczbę o module poniżej $10^{-9}$.',
   tolerance: 1e-6,
   cases: [
     createCase('worked example', RECEIPTS, [3, 2, 5]),

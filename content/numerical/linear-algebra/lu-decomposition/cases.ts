@@ -71,7 +71,7 @@ function createRandomCase(
 
 export default defineCases({
   input:
-    'Liczby $n \\ge 1$ i $q \\ge 0$, potem $n$ wierszy macierzy $A$ oraz $q$ prawych stron po $n$ liczb.',
+    'Liczby $n \\ge 1$ i $q \\ge 0$, potem $n$ wierszy macierzy $A$ oraz $q$ prawych stron po $n$ liczb. Moduły danych i wyników, także pośrednich, nie mogą przekroczyć $10^{20}$.',
   output:
     'Tablica $p$, potem $n$ wierszy wspólnej tablicy czynników $L$ i $U$, a na końcu $q$ rozwiązań. Liczby rzeczywiste mają sześć cyfr po kropce, a `-0.000000` oznacza zero. Gdy moduł elementu głównego spadnie poniżej $10^{-9}$, jedynym wynikiem jest `BRAK`.',
   tolerance: 1e-6,

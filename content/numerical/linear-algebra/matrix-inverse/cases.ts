@@ -32,9 +32,9 @@ function createOrthogonalCase(name: string, n: number): TestCase {
 
 export default defineCases({
   input:
-    'Rozmiar $n \\ge 1$, a po nim macierz: $n$ wierszy po $n$ liczb rzeczywistych.',
+    'Rozmiar $n \\ge 1$, a po nim macierz: $n$ wierszy po $n$ liczb rzeczywistych. Moduły danych i wyników, także pośrednich, nie mogą przekroczyć $10^{20}$.',
   output:
-    'Wiersze macierzy odwrotnej z sześcioma cyframi po kropce albo `BRAK`, gdy macierz jest osobliwa. Zapis `-0.000000` oznacza zero.',
+    'Wiersze macierzy odwrotnej z sześcioma cyframi po kropce albo `BRAK`, gdy macierz jest osobliwa. Zapis `-0.000000` oznacza zero. Za osobliwą uznajemy macierz, dla której moduł obliczonego elementu głównego spadnie poniżej $10^{-9}$.',
   tolerance: 1e-6,
   cases: [
     createCase('worked example', WORKED_EXAMPLE, [

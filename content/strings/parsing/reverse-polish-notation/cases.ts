@@ -41,7 +41,7 @@ export default defineCases({
   input:
     'Liczba $q$, a pod nią $q$ wyrażeń w ONP, każde w wierszu o długości do $100\\,000$ znaków. Tokeny są oddzielone spacjami. Token to operator `+`, `-`, `*`, `/` albo liczba, która może mieć minus i kropkę dziesiętną. Liczby i wyniki działań nie przekraczają $10^{15}$ co do wartości bezwzględnej.',
   output:
-    'Wartość każdego wyrażenia z czterema cyframi po kropce. `BRAK` oznacza złą liczbę argumentów lub dzielenie przez zero.',
+    'Wartość każdego wyrażenia z czterema cyframi po kropce. `BRAK` oznacza złą liczbę argumentów lub dzielenie przez zero. Dzielnik jest liczony w typie `double`, więc zaokrąglenia mogą zdecydować o tym, czy wyjdzie równy zeru.',
   tolerance: 1e-4,
   cases: [
     createCase('worked example', [['20 2 - 3 / 1 4 + *', 30]]),

@@ -76,7 +76,7 @@ function createRandomCase(
 
 export default defineCases({
   input:
-    'Liczba procesów $n$ i kwant $q \\ge 1$. W każdym z $n$ następnych wierszy dwie liczby całkowite: chwila zgłoszenia $r_i \\ge 0$ i długość pracy $p_i \\ge 1$. Procesy są podane w kolejności zgłoszeń.',
+    'Liczba procesów $n$ i kwant $q \\ge 1$. W każdym z $n$ następnych wierszy dwie liczby całkowite: chwila zgłoszenia $r_i \\ge 0$ i długość pracy $p_i \\ge 1$. Procesy są podane w kolejności zgłoszeń. Kwant oraz chwila zakończenia ostatniego procesu muszą być mniejsze niż $2^{53}$.',
   output:
     'Cztery wiersze, kolejno dla FCFS, SJF, SRTF i Round Robin. W każdym czasy oczekiwania procesów w kolejności z wejścia.',
   cases: [

@@ -105,7 +105,7 @@ function createLongCycleCase(length: number): TestCase {
 
 export default defineCases({
   input:
-    'Liczby komórek $c \\ge 1$, korzeni $r \\ge 1$ i poleceń $q$. W kolejnych wierszach `new` (utwórz obiekt), `root i b` (wpisz adres $b$ do korzenia $i$), `field a i b` (wpisz $b$ do pola $i$ obiektu $a$) albo `gc` (odśmieć). Korzenie i pola numerujemy od 0. Adres musi wskazywać niezwolniony obiekt, a $b = -1$ to pusty wskaźnik.',
+    'Liczby komórek $c \\ge 1$, korzeni $r \\ge 1$ i poleceń $q$. W kolejnych wierszach `new` (utwórz obiekt), `root i b` (wpisz adres $b$ do korzenia $i$), `field a i b` (wpisz $b$ do pola $i$ obiektu $a$) albo `gc` (odśmieć). Korzenie i pola numerujemy od 0. Adres musi wskazywać niezwolniony obiekt, a $b = -1$ to pusty wskaźnik. Komórek i korzeni jest najwyżej po $100\\,000$.',
   output:
     'Dla `new` adres obiektu, zawsze najmniejszy wolny, albo `-1`, gdy sterta pozostaje pełna mimo automatycznego odśmiecania. Dla `gc` liczba zwolnionych obiektów.',
   cases: [

@@ -42,7 +42,7 @@ function createRandomCase(
 
 export default defineCases({
   input:
-    'Pojemność $c \\ge 1$ i liczba poleceń $q$. Potem $q$ wierszy: `put k x` zapisuje wartość $x$ pod kluczem $k$, a `get k` ją odczytuje. Klucze i wartości są całkowite, od $-10^9$ do $10^9$.',
+    'Pojemność $c \\ge 1$ i liczba poleceń $q$. Potem $q$ wierszy: `put k x` zapisuje wartość $x$ pod kluczem $k$, a `get k` ją odczytuje. Klucze i wartości są całkowite, od $-10^9$ do $10^9$. Pojemność nie przekracza $10^6$.',
   output:
     'Dla każdego `get` wiersz z zapamiętaną wartością albo, po chybieniu, ze słowem `BRAK`.',
   cases: [

@@ -7,8 +7,6 @@
 #include <stdlib.h>
 #include <string.h>
 
-#define MAX_LINE_LENGTH 1000000
-
 // Zwraca sumę cyfr podwojonej cyfry: dla 7 jest to 1 + 4, czyli 14 - 9.
 static int double_digit(int digit) {
     return digit < 5 ? 2 * digit : 2 * digit - 9;
@@ -31,12 +29,34 @@ bool is_luhn_valid(const char *number) {
     return digit_count >= 2 && sum % 10 == 0;
 }
 
-int main(void) {
-    static char line[MAX_LINE_LENGTH + sizeof "\r\n"];
-    if (fgets(line, sizeof line, stdin) == NULL) {
-        line[0] = '\0';
+static char *read_line(void) {
+    char *line = NULL;
+    size_t capacity = 0;
+    for (size_t length = 0;; length++) {
+        if (length == capacity) {
+            capacity = 2 * capacity + 64;
+            char *resized = realloc(line, capacity);
+            if (resized == NULL) {
+                free(line);
+                return NULL;
+            }
+            line = resized;
+        }
+        int symbol = getchar();
+        if (symbol == EOF || symbol == '\r' || symbol == '\n') {
+            line[length] = '\0';
+            return line;
+        }
+        line[length] = (char)symbol;
     }
-    line[strcspn(line, "\r\n")] = '\0';
+}
+
+int main(void) {
+    char *line = read_line();
+    if (line == NULL) {
+        return EXIT_FAILURE;
+    }
     puts(is_luhn_valid(line) ? "TAK" : "NIE");
+    free(line);
     return EXIT_SUCCESS;
 }
