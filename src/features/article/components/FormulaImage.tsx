@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {PixelRatio, StyleSheet, View} from 'react-native';
+import {PixelRatio, Platform, StyleSheet, View} from 'react-native';
 import Svg, {Path} from 'react-native-svg';
 import type {Colors} from '@shared/theme/colors';
 import {useColors} from '@shared/theme/ThemeProvider';
@@ -16,6 +16,14 @@ interface FormulaImageProps {
 /** Text ems for one formula unit. The math font's letters are smaller than Inter's. */
 export const EM_PER_FORMULA_UNIT = 1.12 / 1000;
 
+// Android multiplies an inline view's size by the font scale once more. From API
+// level 34 on its scaling is not linear, and dividing by it could overlap the text.
+function getInlineBoxScale(): number {
+  return Platform.OS === 'android' && Platform.Version < 34
+    ? 1 / PixelRatio.getFontScale()
+    : 1;
+}
+
 export function FormulaImage({
   formulaId,
   fontSize,
@@ -27,9 +35,11 @@ export function FormulaImage({
     useArticleContext().formulas[formulaId];
   const scale = fontSize * PixelRatio.getFontScale() * EM_PER_FORMULA_UNIT;
   // A view inside text stands on the baseline, so the depth overflows below it.
-  const boxHeight = isInline
-    ? Math.max(1, (height - depth) * scale)
-    : height * scale;
+  const boxScale = isInline ? scale * getInlineBoxScale() : scale;
+  const boxHeight = Math.max(
+    1,
+    (isInline ? height - depth : height) * boxScale,
+  );
   // react-native-svg truncates its size to whole points, so the canvas is rounded up.
   const canvasWidth = Math.ceil(width * scale);
   const canvasHeight = Math.ceil(height * scale);
@@ -38,7 +48,7 @@ export function FormulaImage({
       accessible
       role="img"
       aria-label={text}
-      style={{width: width * scale, height: boxHeight}}>
+      style={{width: width * boxScale, height: boxHeight}}>
       <Svg
         width={canvasWidth}
         height={canvasHeight}
