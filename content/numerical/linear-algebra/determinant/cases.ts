@@ -43,7 +43,7 @@ export default defineCases({
   input:
     'Liczba $n \\ge 1$ i $n$ wierszy po $n$ liczb rzeczywistych. Moduł wyznacznika nie powinien przekraczać $10^{15}$.',
   output:
-    'Wyznacznik z sześcioma cyframi po kropce. Dla macierzy osobliwej błąd zaokrągleń może dać `-0.000000`.',
+    'Wyznacznik z sześcioma cyframi po kropce. Dla macierzy osobliwej błąd zaokrągleń może dać `-0.000000`, a przy dużych elementach także wynik wyraźnie różny od zera.',
   tolerance: 1e-6,
   cases: [
     createCase('worked example', WORKED_EXAMPLE, -24),

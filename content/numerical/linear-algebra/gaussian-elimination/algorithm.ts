@@ -1,6 +1,7 @@
 export type Matrix = number[][];
 
-export const EPSILON = 1e-9;
+/** The zero tolerance relative to the largest magnitude in a column. */
+export const EPSILON = 1e-11;
 
 export const RECEIPTS: Matrix = [
   [2, 2, 3, 25],
@@ -32,6 +33,13 @@ function copyMatrix(matrix: Matrix): Matrix {
   return matrix.map(row => [...row]);
 }
 
+/** Returns, for each column, the largest magnitude that counts as zero. */
+export function computeTolerances(system: Matrix): number[] {
+  return system[0].map(
+    (_, j) => EPSILON * Math.max(...system.map(row => Math.abs(row[j]))),
+  );
+}
+
 function findPivotRow(a: Matrix, firstRow: number, column: number): number {
   let pivotRow = firstRow;
   for (let row = firstRow + 1; row < a.length; row++) {
@@ -45,6 +53,7 @@ function findPivotRow(a: Matrix, firstRow: number, column: number): number {
 export function traceElimination(system: Matrix): Elimination {
   const a = copyMatrix(system);
   const n = a.length;
+  const tolerances = computeTolerances(system);
   const steps: EliminationStep[] = [];
   let rank = 0;
 
@@ -58,7 +67,7 @@ export function traceElimination(system: Matrix): Elimination {
 
   for (let column = 0; column < n; column++) {
     const pivotRow = findPivotRow(a, rank, column);
-    if (Math.abs(a[pivotRow][column]) < EPSILON) {
+    if (Math.abs(a[pivotRow][column]) <= tolerances[column]) {
       recordStep({type: 'skip'}, pivotRow, column);
       continue;
     }

@@ -35,7 +35,7 @@ export default defineCases({
   input:
     'Liczba równań $n \\ge 1$, a potem dla każdego równania $n$ współczynników i wyraz wolny. Ułamki zapisujemy z kropką. Moduły danych i wyników, także pośrednich, nie mogą przekroczyć $10^{20}$.',
   output:
-    'Niewiadome z sześcioma cyframi po kropce, `BRAK` dla układu sprzecznego albo `INF` dla nieoznaczonego. Zapis `-0.000000` oznacza zero. Ustalając rodzaj układu, za zero uznajemy każdą obliczoną liczbę o module poniżej $10^{-9}$.',
+    'Niewiadome z sześcioma cyframi po kropce, `BRAK` dla układu sprzecznego albo `INF` dla nieoznaczonego. Zapis `-0.000000` oznacza zero. Ustalając rodzaj układu, za zero uznajemy liczbę, której moduł nie przekracza $10^{-11}$ największego modułu w tej samej kolumnie danych.',
   tolerance: 1e-6,
   cases: [
     createCase('worked example', RECEIPTS, [3, 2, 5]),
@@ -80,6 +80,31 @@ export default defineCases({
         [2, 2, 2, 2],
         [1, 1, 1, 4],
         [1, 1, 1, 1],
+      ],
+      'BRAK',
+    ),
+    createCase(
+      'dependent rows with four-digit coefficients',
+      [
+        [2433, 4467, -2124, -3073],
+        [-1348, -2477, -3695, -2210],
+        [1085, 1990, -5819, -5283],
+      ],
+      'INF',
+    ),
+    createCase(
+      'regular system with tiny coefficients',
+      [
+        [2e-12, 1e-12, 4e-12],
+        [1e-12, 3e-12, 7e-12],
+      ],
+      [1, 2],
+    ),
+    createCase(
+      'inconsistent system with tiny constants',
+      [
+        [1, 1, 1e-12],
+        [1, 1, 2e-12],
       ],
       'BRAK',
     ),

@@ -18,13 +18,24 @@ import {
 import {
   EPSILON,
   RECEIPTS,
+  computeTolerances,
   substituteBack,
   traceElimination,
   type EliminationStep,
   type Matrix,
 } from './algorithm';
 
-const LINES = {select: 3, skip: 4, swap: 5, subtract: [7, 8]};
+const LINES = {
+  select: 4,
+  skip: 5,
+  swap: 6,
+  subtract: [8, 9],
+  classify: 11,
+  substitute: 12,
+};
+
+/** An unknown of smaller magnitude is displayed as 0. */
+const MIN_DISPLAYED_UNKNOWN = 1e-9;
 
 interface State {
   matrix: Matrix;
@@ -36,20 +47,37 @@ interface State {
   inconsistentRow?: number;
 }
 
+/** Replaces each entry within its column's tolerance with 0. */
+function clearResiduals(matrix: Matrix, tolerances: number[]): Matrix {
+  return matrix.map(row =>
+    row.map((value, j) => (Math.abs(value) <= tolerances[j] ? 0 : value)),
+  );
+}
+
+function formatScientific(value: number, fractionDigitCount: number): string {
+  const [mantissa, exponent] = value
+    .toExponential(fractionDigitCount)
+    .split('e')
+    .map(Number);
+  return `${formatDecimal(mantissa, fractionDigitCount)}·10^{${formatDecimal(exponent)}}`;
+}
+
 /** Rounds `value` to six significant digits, for a message. */
 function formatValue(value: number): string {
+  if (value !== 0 && Math.abs(value) < 1e-6) {
+    return formatScientific(value, 5);
+  }
   return formatDecimal(Number(value.toPrecision(6)), 9);
 }
 
 /** Rounds `value` to a text that fits one matrix cell. */
 function formatCell(value: number): string {
   const magnitude = Math.abs(value);
-  if (magnitude < EPSILON) {
+  if (magnitude === 0) {
     return '0';
   }
   if (magnitude < 1e-3 || magnitude >= 1e5) {
-    const [mantissa, exponent] = value.toExponential(0).split('e').map(Number);
-    return `${formatDecimal(mantissa)}·10^{${formatDecimal(exponent)}}`;
+    return formatScientific(value, 0);
   }
   const integerDigitCount = String(Math.trunc(magnitude)).length;
   return formatDecimal(value, Math.max(0, 4 - integerDigitCount));
@@ -119,26 +147,32 @@ function* classifySingularSystem(matrix: Matrix, rank: number): Steps<State> {
     finishedRowCount: rank,
   };
   const inconsistentRow = matrix.findIndex(
-    (row, index) => index >= rank && Math.abs(row[n]) >= EPSILON,
+    (row, index) => index >= rank && row[n] !== 0,
   );
   if (inconsistentRow === -1) {
     yield {
       state,
-      line: 10,
+      line: LINES.classify,
       message: `Rząd ${rank} jest mniejszy niż ${n}, a wiersze bez elementu głównego mówią tylko, że 0 = 0. Rozwiązań jest nieskończenie wiele.`,
     };
   } else {
     yield {
       state: {...state, inconsistentRow},
-      line: 10,
+      line: LINES.classify,
       message: `Wiersz w_{${inconsistentRow}} oznacza równanie 0 = ${formatValue(matrix[inconsistentRow][n])}. Układ jest sprzeczny.`,
     };
   }
 }
 
-function* traceSubstitution(matrix: Matrix): Steps<State> {
+function* traceSubstitution(
+  echelonForm: Matrix,
+  tolerances: number[],
+): Steps<State> {
+  const matrix = clearResiduals(echelonForm, tolerances);
   const n = matrix.length;
-  const solution = substituteBack(matrix);
+  const solution = substituteBack(echelonForm).map(value =>
+    Math.abs(value) < MIN_DISPLAYED_UNKNOWN ? 0 : value,
+  );
   for (let row = n - 1; row >= 0; row--) {
     const coefficient = matrix[row][row];
     const equation = `${formatValue(coefficient)} · x_{${row}} = ${formatValue(coefficient * solution[row])}`;
@@ -154,13 +188,13 @@ function* traceSubstitution(matrix: Matrix): Steps<State> {
         pivot: {row, column: row},
         currentRow: row,
       },
-      line: 11,
+      line: LINES.substitute,
       message: `${source} daje ${equation}, więc x_{${row}} = ${formatValue(solution[row])}.`,
     };
   }
   yield {
     state: {matrix, solution, finishedRowCount: n},
-    line: 11,
+    line: LINES.substitute,
     message: `Układ ma dokładnie jedno rozwiązanie: (${solution.map(formatValue).join('; ')}).`,
   };
 }
@@ -223,10 +257,11 @@ export default defineExample({
     },
   },
   pseudocode: [
+    't ← progi zera dla kolumn a',
     'r ← 0',
     'dla k = 0, 1, …, n − 1 wykonuj',
     '  p ← i ≥ r o największym |a[i][k]|',
-    '  jeżeli a[p][k] ≠ 0 to',
+    '  jeżeli |a[p][k]| > t[k] to',
     '    zamień a[r] z a[p]',
     '    dla i = r + 1, …, n − 1 wykonuj',
     '      m ← a[i][k] / a[r][k]',
@@ -248,16 +283,17 @@ export default defineExample({
       state: {matrix: system, solution, finishedRowCount: 0},
       line: 1,
       message:
-        'Każdy wiersz to jedno równanie, a za kreską stoi wyraz wolny. Liczby pokazujemy w zaokrągleniu.',
+        'Każdy wiersz to jedno równanie, a za kreską stoi wyraz wolny. Liczby pokazujemy w zaokrągleniu. Próg zera to 10^{−11} największego modułu w kolumnie.',
       counters: {Zamiany: 0, Odejmowania: 0},
     };
     const {steps, echelonForm, rank} = traceElimination(system);
+    const tolerances = computeTolerances(system);
     const counts = {select: 0, skip: 0, swap: 0, subtract: 0};
     for (const step of steps) {
       counts[step.type]++;
       yield {
         state: {
-          matrix: step.matrix,
+          matrix: clearResiduals(step.matrix, tolerances),
           solution,
           finishedRowCount: step.rank,
           pivot:
@@ -272,9 +308,12 @@ export default defineExample({
       };
     }
     if (rank < n) {
-      yield* classifySingularSystem(echelonForm, rank);
+      yield* classifySingularSystem(
+        clearResiduals(echelonForm, tolerances),
+        rank,
+      );
     } else {
-      yield* traceSubstitution(echelonForm);
+      yield* traceSubstitution(echelonForm, tolerances);
     }
   },
   draw: drawState,

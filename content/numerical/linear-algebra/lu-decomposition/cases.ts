@@ -73,7 +73,7 @@ export default defineCases({
   input:
     'Liczby $n \\ge 1$ i $q \\ge 0$, potem $n$ wierszy macierzy $A$ oraz $q$ prawych stron po $n$ liczb. Moduły danych i wyników, także pośrednich, nie mogą przekroczyć $10^{20}$.',
   output:
-    'Tablica $p$, potem $n$ wierszy wspólnej tablicy czynników $L$ i $U$, a na końcu $q$ rozwiązań. Liczby rzeczywiste mają sześć cyfr po kropce, a `-0.000000` oznacza zero. Gdy moduł elementu głównego spadnie poniżej $10^{-9}$, jedynym wynikiem jest `BRAK`.',
+    'Tablica $p$, potem $n$ wierszy wspólnej tablicy czynników $L$ i $U$, a na końcu $q$ rozwiązań. Liczby rzeczywiste mają sześć cyfr po kropce, a `-0.000000` oznacza zero. Gdy moduł elementu głównego nie przekracza $10^{-11}$ największego modułu w tej samej kolumnie danych, jedynym wynikiem jest `BRAK`.',
   tolerance: 1e-6,
   cases: [
     createCase('worked example', WORKED_EXAMPLE, {
@@ -134,6 +134,26 @@ export default defineCases({
       [4, 5, 6],
       [7, 8, 9],
     ]),
+    createSingularCase('dependent rows with four-digit entries', [
+      [2433, 4467, -2124],
+      [-1348, -2477, -3695],
+      [1085, 1990, -5819],
+    ]),
+    createCase(
+      'regular matrix with tiny entries',
+      [
+        [2e-12, 1e-12],
+        [1e-12, 3e-12],
+      ],
+      {
+        permutation: [0, 1],
+        factors: [
+          [2e-12, 1e-12],
+          [0.5, 2.5e-12],
+        ],
+        solutions: [[1, 2]],
+      },
+    ),
     createRandomCase('large matrix with many right-hand sides', 50, 30),
   ],
 });

@@ -34,7 +34,7 @@ export default defineCases({
   input:
     'Rozmiar $n \\ge 1$, a po nim macierz: $n$ wierszy po $n$ liczb rzeczywistych. Moduły danych i wyników, także pośrednich, nie mogą przekroczyć $10^{20}$.',
   output:
-    'Wiersze macierzy odwrotnej z sześcioma cyframi po kropce albo `BRAK`, gdy macierz jest osobliwa. Zapis `-0.000000` oznacza zero. Za osobliwą uznajemy macierz, dla której moduł obliczonego elementu głównego spadnie poniżej $10^{-9}$.',
+    'Wiersze macierzy odwrotnej z sześcioma cyframi po kropce albo `BRAK`, gdy macierz jest osobliwa. Zapis `-0.000000` oznacza zero. Za osobliwą uznajemy macierz, dla której moduł obliczonego elementu głównego nie przekracza $10^{-11}$ największego modułu w tej samej kolumnie danych.',
   tolerance: 1e-6,
   cases: [
     createCase('worked example', WORKED_EXAMPLE, [
@@ -72,6 +72,26 @@ export default defineCases({
         [-120, 1200, -2700, 1680],
         [240, -2700, 6480, -4200],
         [-140, 1680, -4200, 2800],
+      ],
+    ),
+    createCase(
+      'dependent rows with four-digit entries',
+      [
+        [2433, 4467, -2124],
+        [-1348, -2477, -3695],
+        [1085, 1990, -5819],
+      ],
+      null,
+    ),
+    createCase(
+      'regular matrix with a tiny column',
+      [
+        [2 ** -32, 0],
+        [0, 1],
+      ],
+      [
+        [2 ** 32, 0],
+        [0, 1],
       ],
     ),
     createOrthogonalCase('large orthogonal matrix', 45),

@@ -7,11 +7,24 @@ import java.util.Scanner;
 import java.util.StringJoiner;
 
 public class Main {
-    // Liczby o mniejszym module uznajemy za zero.
-    private static final double EPSILON = 1e-9;
+    // Względny próg zera, z zapasem na narastanie błędów zaokrągleń.
+    private static final double EPSILON = 1e-11;
+
+    // Próg zera każdej kolumny, proporcjonalny do jej największego modułu.
+    static double[] computeTolerances(double[][] a) {
+        double[] tolerances = new double[a[0].length];
+        for (int j = 0; j < tolerances.length; j++) {
+            double largest = 0.0;
+            for (double[] row : a) {
+                largest = Math.max(largest, Math.abs(row[j]));
+            }
+            tolerances[j] = EPSILON * largest;
+        }
+        return tolerances;
+    }
 
     // Sprowadza macierz do postaci schodkowej i zwraca rząd jej lewej części.
-    static int gaussianElimination(double[][] a) {
+    static int gaussianElimination(double[][] a, double[] tolerances) {
         int n = a.length;
         int rank = 0;
         for (int k = 0; k < n; k++) {
@@ -22,7 +35,7 @@ public class Main {
                     pivotRow = i;
                 }
             }
-            if (Math.abs(a[pivotRow][k]) < EPSILON) {
+            if (Math.abs(a[pivotRow][k]) <= tolerances[k]) {
                 continue;
             }
             double[] row = a[rank];
@@ -54,10 +67,10 @@ public class Main {
     }
 
     // Wiersze bez elementu głównego to równania postaci 0 = c.
-    static boolean isConsistent(double[][] a, int rank) {
+    static boolean isConsistent(double[][] a, int rank, double tolerance) {
         int n = a.length;
         return Arrays.stream(a, rank, n)
-            .allMatch(row -> Math.abs(row[n]) < EPSILON);
+            .allMatch(row -> Math.abs(row[n]) <= tolerance);
     }
 
     public static void main(String[] args) {
@@ -69,9 +82,11 @@ public class Main {
                 row[j] = Double.parseDouble(scanner.next());
             }
         }
-        int rank = gaussianElimination(a);
+        double[] tolerances = computeTolerances(a);
+        int rank = gaussianElimination(a, tolerances);
         if (rank < n) {
-            System.out.println(isConsistent(a, rank) ? "INF" : "BRAK");
+            System.out.println(isConsistent(a, rank, tolerances[n]) ? "INF"
+                                                                    : "BRAK");
             return;
         }
         StringJoiner line = new StringJoiner(" ");

@@ -6,11 +6,24 @@
 #include <stdio.h>
 #include <stdlib.h>
 
-// Liczby o mniejszym module uznajemy za zero.
-static const double EPSILON = 1e-9;
+// Względny próg zera, z zapasem na narastanie błędów zaokrągleń.
+static const double EPSILON = 1e-11;
+
+// Próg zera każdej kolumny, proporcjonalny do jej największego modułu.
+void compute_tolerances(int n, double a[n][n + 1], double tolerances[n + 1]) {
+    for (int j = 0; j <= n; j++) {
+        double largest = 0.0;
+        for (int i = 0; i < n; i++) {
+            if (fabs(a[i][j]) > largest) {
+                largest = fabs(a[i][j]);
+            }
+        }
+        tolerances[j] = EPSILON * largest;
+    }
+}
 
 // Sprowadza macierz do postaci schodkowej i zwraca rząd jej lewej części.
-int gaussian_elimination(int n, double a[n][n + 1]) {
+int gaussian_elimination(int n, double a[n][n + 1], const double tolerances[]) {
     int rank = 0;
     for (int k = 0; k < n; k++) {
         // Największy element główny daje mnożniki o module najwyżej 1.
@@ -20,7 +33,7 @@ int gaussian_elimination(int n, double a[n][n + 1]) {
                 pivot_row = i;
             }
         }
-        if (fabs(a[pivot_row][k]) < EPSILON) {
+        if (fabs(a[pivot_row][k]) <= tolerances[k]) {
             continue;
         }
         for (int j = k; j <= n; j++) {
@@ -51,9 +64,9 @@ void substitute_back(int n, double a[n][n + 1], double x[n]) {
 }
 
 // Wiersze bez elementu głównego to równania postaci 0 = c.
-bool is_consistent(int n, double a[n][n + 1], int rank) {
+bool is_consistent(int n, double a[n][n + 1], int rank, double tolerance) {
     for (int i = rank; i < n; i++) {
-        if (fabs(a[i][n]) >= EPSILON) {
+        if (fabs(a[i][n]) > tolerance) {
             return false;
         }
     }
@@ -77,9 +90,11 @@ int main(void) {
             }
         }
     }
-    int rank = gaussian_elimination(n, a);
+    double tolerances[n + 1];
+    compute_tolerances(n, a, tolerances);
+    int rank = gaussian_elimination(n, a, tolerances);
     if (rank < n) {
-        puts(is_consistent(n, a, rank) ? "INF" : "BRAK");
+        puts(is_consistent(n, a, rank, tolerances[n]) ? "INF" : "BRAK");
     } else {
         substitute_back(n, a, x);
         for (int i = 0; i < n; i++) {

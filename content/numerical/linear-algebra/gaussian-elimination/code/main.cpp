@@ -3,6 +3,7 @@
 // Wyjście: niewiadome, BRAK (układ sprzeczny) albo INF (nieoznaczony).
 #include <algorithm>
 #include <cmath>
+#include <cstddef>
 #include <iomanip>
 #include <iostream>
 #include <vector>
@@ -10,11 +11,22 @@
 using Row = std::vector<double>;
 using Matrix = std::vector<Row>;
 
-// Liczby o mniejszym module uznajemy za zero.
-constexpr double EPSILON = 1e-9;
+// Względny próg zera, z zapasem na narastanie błędów zaokrągleń.
+constexpr double EPSILON = 1e-11;
+
+// Próg zera każdej kolumny, proporcjonalny do jej największego modułu.
+std::vector<double> compute_tolerances(const Matrix& a) {
+    std::vector<double> tolerances(a.front().size());
+    for (const auto& row : a) {
+        for (std::size_t j = 0; j < row.size(); j++) {
+            tolerances[j] = std::max(tolerances[j], EPSILON * std::abs(row[j]));
+        }
+    }
+    return tolerances;
+}
 
 // Sprowadza macierz do postaci schodkowej i zwraca rząd jej lewej części.
-int gaussian_elimination(Matrix& a) {
+int gaussian_elimination(Matrix& a, const std::vector<double>& tolerances) {
     const int n = static_cast<int>(a.size());
     int rank = 0;
     for (int k = 0; k < n; k++) {
@@ -25,7 +37,7 @@ int gaussian_elimination(Matrix& a) {
                 pivot_row = i;
             }
         }
-        if (std::abs(a[pivot_row][k]) < EPSILON) {
+        if (std::abs(a[pivot_row][k]) <= tolerances[k]) {
             continue;
         }
         a[rank].swap(a[pivot_row]);
@@ -55,9 +67,9 @@ std::vector<double> substitute_back(const Matrix& a) {
 }
 
 // Wiersze bez elementu głównego to równania postaci 0 = c.
-bool is_consistent(const Matrix& a, int rank) {
-    return std::all_of(a.begin() + rank, a.end(), [](const Row& row) {
-        return std::abs(row.back()) < EPSILON;
+bool is_consistent(const Matrix& a, int rank, double tolerance) {
+    return std::all_of(a.begin() + rank, a.end(), [tolerance](const Row& row) {
+        return std::abs(row.back()) <= tolerance;
     });
 }
 
@@ -70,9 +82,11 @@ int main() {
             std::cin >> value;
         }
     }
-    const int rank = gaussian_elimination(a);
+    const std::vector<double> tolerances = compute_tolerances(a);
+    const int rank = gaussian_elimination(a, tolerances);
     if (rank < n) {
-        std::cout << (is_consistent(a, rank) ? "INF" : "BRAK") << '\n';
+        std::cout << (is_consistent(a, rank, tolerances[n]) ? "INF" : "BRAK")
+                  << '\n';
         return 0;
     }
     const std::vector<double> x = substitute_back(a);

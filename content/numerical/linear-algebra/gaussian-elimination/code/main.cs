@@ -7,11 +7,22 @@ using System.Linq;
 
 static class Program
 {
-    // Liczby o mniejszym module uznajemy za zero.
-    const double Epsilon = 1e-9;
+    // Względny próg zera, z zapasem na narastanie błędów zaokrągleń.
+    const double Epsilon = 1e-11;
+
+    // Próg zera każdej kolumny, proporcjonalny do jej największego modułu.
+    static double[] ComputeTolerances(double[][] a)
+    {
+        var tolerances = new double[a[0].Length];
+        for (int j = 0; j < tolerances.Length; j++)
+        {
+            tolerances[j] = Epsilon * a.Max(row => Math.Abs(row[j]));
+        }
+        return tolerances;
+    }
 
     // Sprowadza macierz do postaci schodkowej i zwraca rząd jej lewej części.
-    static int GaussianElimination(double[][] a)
+    static int GaussianElimination(double[][] a, double[] tolerances)
     {
         int n = a.Length;
         int rank = 0;
@@ -20,7 +31,7 @@ static class Program
             // Największy element główny daje mnożniki o module najwyżej 1.
             var candidates = Enumerable.Range(rank, n - rank);
             int pivotRow = candidates.MaxBy(i => Math.Abs(a[i][k]));
-            if (Math.Abs(a[pivotRow][k]) < Epsilon)
+            if (Math.Abs(a[pivotRow][k]) <= tolerances[k])
             {
                 continue;
             }
@@ -56,9 +67,9 @@ static class Program
     }
 
     // Wiersze bez elementu głównego to równania postaci 0 = c.
-    static bool IsConsistent(double[][] a, int rank)
+    static bool IsConsistent(double[][] a, int rank, double tolerance)
     {
-        return a.Skip(rank).All(row => Math.Abs(row.Last()) < Epsilon);
+        return a.Skip(rank).All(row => Math.Abs(row.Last()) <= tolerance);
     }
 
     static void Main()
@@ -68,10 +79,12 @@ static class Program
         string[] tokens = input.Split().Where(token => token != "").ToArray();
         int n = int.Parse(tokens[0]);
         var a = tokens.Skip(1).Select(double.Parse).Chunk(n + 1).ToArray();
-        int rank = GaussianElimination(a);
+        double[] tolerances = ComputeTolerances(a);
+        int rank = GaussianElimination(a, tolerances);
         if (rank < n)
         {
-            Console.WriteLine(IsConsistent(a, rank) ? "INF" : "BRAK");
+            Console.WriteLine(IsConsistent(a, rank, tolerances[n]) ? "INF"
+                                                                   : "BRAK");
             return;
         }
         double[] x = SubstituteBack(a);

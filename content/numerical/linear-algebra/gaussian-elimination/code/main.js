@@ -5,11 +5,19 @@
 
 const fs = require('node:fs');
 
-// Liczby o mniejszym module uznajemy za zero.
-const EPSILON = 1e-9;
+// Względny próg zera, z zapasem na narastanie błędów zaokrągleń.
+const EPSILON = 1e-11;
+
+// Próg zera każdej kolumny, proporcjonalny do jej największego modułu.
+function computeTolerances(a) {
+  return a[0].map((_, j) => {
+    const magnitudes = a.map(row => Math.abs(row[j]));
+    return EPSILON * Math.max(...magnitudes);
+  });
+}
 
 // Sprowadza macierz do postaci schodkowej i zwraca rząd jej lewej części.
-function gaussianElimination(a) {
+function gaussianElimination(a, tolerances) {
   const n = a.length;
   let rank = 0;
   for (let k = 0; k < n; k++) {
@@ -20,7 +28,7 @@ function gaussianElimination(a) {
         pivotRow = i;
       }
     }
-    if (Math.abs(a[pivotRow][k]) < EPSILON) {
+    if (Math.abs(a[pivotRow][k]) <= tolerances[k]) {
       continue;
     }
     [a[rank], a[pivotRow]] = [a[pivotRow], a[rank]];
@@ -49,8 +57,8 @@ function substituteBack(a) {
 }
 
 // Wiersze bez elementu głównego to równania postaci 0 = c.
-function isConsistent(a, rank) {
-  return a.slice(rank).every(row => Math.abs(row.at(-1)) < EPSILON);
+function isConsistent(a, rank, tolerance) {
+  return a.slice(rank).every(row => Math.abs(row.at(-1)) <= tolerance);
 }
 
 function main() {
@@ -59,9 +67,10 @@ function main() {
   const a = Array.from({length: n}, (_, i) =>
     values.slice(i * (n + 1), (i + 1) * (n + 1)),
   );
-  const rank = gaussianElimination(a);
+  const tolerances = computeTolerances(a);
+  const rank = gaussianElimination(a, tolerances);
   if (rank < n) {
-    console.log(isConsistent(a, rank) ? 'INF' : 'BRAK');
+    console.log(isConsistent(a, rank, tolerances[n]) ? 'INF' : 'BRAK');
     return;
   }
   const x = substituteBack(a);

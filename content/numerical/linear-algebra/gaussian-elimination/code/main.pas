@@ -6,15 +6,34 @@ program Main;
 {$mode objfpc}{$H+}
 
 const
-  // Liczby o mniejszym module uznajemy za zero.
-  Epsilon = 1e-9;
+  // Względny próg zera, z zapasem na narastanie błędów zaokrągleń.
+  Epsilon = 1e-11;
 
 type
   TVector = array of Double;
   TMatrix = array of TVector;
 
+// Próg zera każdej kolumny, proporcjonalny do jej największego modułu.
+function ComputeTolerances(const A: TMatrix): TVector;
+var
+  I, J: Integer;
+  Largest: Double;
+begin
+  Result := nil;
+  SetLength(Result, Length(A[0]));
+  for J := 0 to High(Result) do
+  begin
+    Largest := 0;
+    for I := 0 to High(A) do
+      if Abs(A[I, J]) > Largest then
+        Largest := Abs(A[I, J]);
+    Result[J] := Epsilon * Largest;
+  end;
+end;
+
 // Sprowadza macierz do postaci schodkowej i zwraca rząd jej lewej części.
-function GaussianElimination(var A: TMatrix): Integer;
+function GaussianElimination(var A: TMatrix;
+  const Tolerances: TVector): Integer;
 var
   N, Rank, PivotRow, I, J, K: Integer;
   Multiplier: Double;
@@ -29,7 +48,7 @@ begin
     for I := Rank + 1 to N - 1 do
       if Abs(A[I, K]) > Abs(A[PivotRow, K]) then
         PivotRow := I;
-    if Abs(A[PivotRow, K]) < Epsilon then
+    if Abs(A[PivotRow, K]) <= Tolerances[K] then
       Continue;
     Row := A[Rank];
     A[Rank] := A[PivotRow];
@@ -63,12 +82,13 @@ begin
 end;
 
 // Wiersze bez elementu głównego to równania postaci 0 = c.
-function IsConsistent(const A: TMatrix; Rank: Integer): Boolean;
+function IsConsistent(const A: TMatrix; Rank: Integer;
+  Tolerance: Double): Boolean;
 var
   I: Integer;
 begin
   for I := Rank to High(A) do
-    if Abs(A[I, Length(A)]) >= Epsilon then
+    if Abs(A[I, Length(A)]) > Tolerance then
       Exit(False);
   Result := True;
 end;
@@ -76,14 +96,15 @@ end;
 var
   N, Rank, I, J: Integer;
   A: TMatrix;
-  X: TVector;
+  Tolerances, X: TVector;
 begin
   Read(N);
   SetLength(A, N, N + 1);
   for I := 0 to N - 1 do
     for J := 0 to N do
       Read(A[I, J]);
-  Rank := GaussianElimination(A);
+  Tolerances := ComputeTolerances(A);
+  Rank := GaussianElimination(A, Tolerances);
   if Rank = N then
   begin
     X := SubstituteBack(A);
@@ -91,7 +112,7 @@ begin
       Write(X[I]:0:6, ' ');
     WriteLn(X[N - 1]:0:6);
   end
-  else if IsConsistent(A, Rank) then
+  else if IsConsistent(A, Rank, Tolerances[N]) then
     WriteLn('INF')
   else
     WriteLn('BRAK');

@@ -4,11 +4,21 @@
 // Wyjście: niewiadome, BRAK (układ sprzeczny) albo INF (nieoznaczony).
 declare(strict_types=1);
 
-// Liczby o mniejszym module uznajemy za zero.
-const EPSILON = 1e-9;
+// Względny próg zera, z zapasem na narastanie błędów zaokrągleń.
+const EPSILON = 1e-11;
+
+// Próg zera każdej kolumny, proporcjonalny do jej największego modułu.
+function computeTolerances(array $a): array
+{
+    $tolerances = [];
+    foreach (array_keys($a[0]) as $j) {
+        $tolerances[] = EPSILON * max(array_map('abs', array_column($a, $j)));
+    }
+    return $tolerances;
+}
 
 // Sprowadza macierz do postaci schodkowej i zwraca rząd jej lewej części.
-function gaussianElimination(array &$a): int
+function gaussianElimination(array &$a, array $tolerances): int
 {
     $n = count($a);
     $rank = 0;
@@ -20,7 +30,7 @@ function gaussianElimination(array &$a): int
                 $pivotRow = $i;
             }
         }
-        if (abs($a[$pivotRow][$k]) < EPSILON) {
+        if (abs($a[$pivotRow][$k]) <= $tolerances[$k]) {
             continue;
         }
         [$a[$rank], $a[$pivotRow]] = [$a[$pivotRow], $a[$rank]];
@@ -50,10 +60,10 @@ function substituteBack(array $a): array
 }
 
 // Wiersze bez elementu głównego to równania postaci 0 = c.
-function isConsistent(array $a, int $rank): bool
+function isConsistent(array $a, int $rank, float $tolerance): bool
 {
     foreach (array_slice($a, $rank) as $row) {
-        if (abs(end($row)) >= EPSILON) {
+        if (abs(end($row)) > $tolerance) {
             return false;
         }
     }
@@ -65,9 +75,10 @@ function main(): void
     $tokens = preg_split('/\s+/', trim(stream_get_contents(STDIN)));
     $n = (int) array_shift($tokens);
     $a = array_chunk(array_map('floatval', $tokens), $n + 1);
-    $rank = gaussianElimination($a);
+    $tolerances = computeTolerances($a);
+    $rank = gaussianElimination($a, $tolerances);
     if ($rank < $n) {
-        echo isConsistent($a, $rank) ? "INF\n" : "BRAK\n";
+        echo isConsistent($a, $rank, $tolerances[$n]) ? "INF\n" : "BRAK\n";
         return;
     }
     $formatValue = fn(float $value): string => sprintf('%.6F', $value);

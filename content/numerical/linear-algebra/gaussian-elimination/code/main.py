@@ -5,18 +5,23 @@ import sys
 
 Matrix = list[list[float]]
 
-# Liczby o mniejszym module uznajemy za zero.
-EPSILON = 1e-9
+# Względny próg zera, z zapasem na narastanie błędów zaokrągleń.
+EPSILON = 1e-11
 
 
-def gaussian_elimination(a: Matrix) -> int:
+def compute_tolerances(a: Matrix) -> list[float]:
+    """Próg zera każdej kolumny, proporcjonalny do jej największego modułu."""
+    return [EPSILON * max(map(abs, column)) for column in zip(*a)]
+
+
+def gaussian_elimination(a: Matrix, tolerances: list[float]) -> int:
     """Sprowadza macierz do postaci schodkowej i zwraca rząd lewej części."""
     n = len(a)
     rank = 0
     for k in range(n):
         # Największy element główny daje mnożniki o module najwyżej 1.
         pivot_row = max(range(rank, n), key=lambda i: abs(a[i][k]))
-        if abs(a[pivot_row][k]) < EPSILON:
+        if abs(a[pivot_row][k]) <= tolerances[k]:
             continue
         a[rank], a[pivot_row] = a[pivot_row], a[rank]
         for row in a[rank + 1 :]:
@@ -37,18 +42,19 @@ def substitute_back(a: Matrix) -> list[float]:
     return x
 
 
-def is_consistent(a: Matrix, rank: int) -> bool:
+def is_consistent(a: Matrix, rank: int, tolerance: float) -> bool:
     # Wiersze bez elementu głównego to równania postaci 0 = c.
-    return all(abs(row[-1]) < EPSILON for row in a[rank:])
+    return all(abs(row[-1]) <= tolerance for row in a[rank:])
 
 
 def main() -> None:
     tokens = iter(sys.stdin.read().split())
     n = int(next(tokens))
     a = [[float(next(tokens)) for _ in range(n + 1)] for _ in range(n)]
-    rank = gaussian_elimination(a)
+    tolerances = compute_tolerances(a)
+    rank = gaussian_elimination(a, tolerances)
     if rank < n:
-        print("INF" if is_consistent(a, rank) else "BRAK")
+        print("INF" if is_consistent(a, rank, tolerances[n]) else "BRAK")
     else:
         print(" ".join(f"{value:.6f}" for value in substitute_back(a)))
 

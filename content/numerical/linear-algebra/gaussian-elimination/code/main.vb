@@ -8,11 +8,26 @@ Imports System.Globalization
 Imports System.Linq
 
 Module Program
-    ' Liczby o mniejszym module uznajemy za zero.
-    Const Epsilon As Double = 1.0E-9
+    ' Względny próg zera, z zapasem na narastanie błędów zaokrągleń.
+    Const Epsilon As Double = 1.0E-11
+
+    ' Próg zera każdej kolumny, proporcjonalny do jej największego modułu.
+    Function ComputeTolerances(a As Double()()) As Double()
+        Dim tolerances(a(0).Length - 1) As Double
+        For j As Integer = 0 To tolerances.Length - 1
+            Dim largest As Double = 0.0
+            For Each row As Double() In a
+                largest = Math.Max(largest, Math.Abs(row(j)))
+            Next
+            tolerances(j) = Epsilon * largest
+        Next
+        Return tolerances
+    End Function
 
     ' Sprowadza macierz do postaci schodkowej i zwraca rząd jej lewej części.
-    Function GaussianElimination(a As Double()()) As Integer
+    Function GaussianElimination(
+        a As Double()(), tolerances As Double()
+    ) As Integer
         Dim n As Integer = a.Length
         Dim rank As Integer = 0
         For k As Integer = 0 To n - 1
@@ -23,7 +38,7 @@ Module Program
                     pivotRow = i
                 End If
             Next
-            If Math.Abs(a(pivotRow)(k)) < Epsilon Then
+            If Math.Abs(a(pivotRow)(k)) <= tolerances(k) Then
                 Continue For
             End If
             Dim row As Double() = a(rank)
@@ -55,8 +70,11 @@ Module Program
     End Function
 
     ' Wiersze bez elementu głównego to równania postaci 0 = c.
-    Function IsConsistent(a As Double()(), rank As Integer) As Boolean
-        Return a.Skip(rank).All(Function(row) Math.Abs(row.Last()) < Epsilon)
+    Function IsConsistent(
+        a As Double()(), rank As Integer, tolerance As Double
+    ) As Boolean
+        Return a.Skip(rank).All(
+            Function(row) Math.Abs(row.Last()) <= tolerance)
     End Function
 
     Sub Main()
@@ -66,9 +84,11 @@ Module Program
         Dim n As Integer = Integer.Parse(tokens(0))
         Dim values = tokens.Skip(1).Select(Function(token) Double.Parse(token))
         Dim a As Double()() = values.Chunk(n + 1).ToArray()
-        Dim rank As Integer = GaussianElimination(a)
+        Dim tolerances As Double() = ComputeTolerances(a)
+        Dim rank As Integer = GaussianElimination(a, tolerances)
         If rank < n Then
-            Console.WriteLine(If(IsConsistent(a, rank), "INF", "BRAK"))
+            Console.WriteLine(
+                If(IsConsistent(a, rank, tolerances(n)), "INF", "BRAK"))
             Return
         End If
         Dim x As Double() = SubstituteBack(a)

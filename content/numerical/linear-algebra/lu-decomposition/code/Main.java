@@ -9,14 +9,28 @@ import java.util.StringJoiner;
 import java.util.stream.IntStream;
 
 public class Main {
-    // Element główny o mniejszym module uznajemy za zero.
-    private static final double EPSILON = 1e-9;
+    // Względny próg zera, z zapasem na narastanie błędów zaokrągleń.
+    private static final double EPSILON = 1e-11;
+
+    // Próg zera każdej kolumny, proporcjonalny do jej największego modułu.
+    static double[] computeTolerances(double[][] a) {
+        double[] tolerances = new double[a[0].length];
+        for (int j = 0; j < tolerances.length; j++) {
+            double largest = 0.0;
+            for (double[] row : a) {
+                largest = Math.max(largest, Math.abs(row[j]));
+            }
+            tolerances[j] = EPSILON * largest;
+        }
+        return tolerances;
+    }
 
     // Zastępuje macierz czynnikami: L pod przekątną, U na niej i nad nią.
     // Zwraca permutację wierszy, o ile macierz nie jest osobliwa.
     static Optional<int[]> decomposeLu(double[][] a) {
         int n = a.length;
         int[] permutation = IntStream.range(0, n).toArray();
+        double[] tolerances = computeTolerances(a);
         for (int k = 0; k < n; k++) {
             int r = k;
             for (int i = k + 1; i < n; i++) {
@@ -24,7 +38,7 @@ public class Main {
                     r = i;
                 }
             }
-            if (Math.abs(a[r][k]) < EPSILON) {
+            if (Math.abs(a[r][k]) <= tolerances[k]) {
                 return Optional.empty();
             }
             // Zamieniamy całe wiersze, razem z zapisanymi mnożnikami.

@@ -6,8 +6,21 @@
 #include <stdio.h>
 #include <stdlib.h>
 
-// Element główny o mniejszym module uznajemy za zero.
-static const double EPSILON = 1e-9;
+// Względny próg zera, z zapasem na narastanie błędów zaokrągleń.
+static const double EPSILON = 1e-11;
+
+// Próg zera każdej kolumny, proporcjonalny do jej największego modułu.
+void compute_tolerances(int n, double a[n][n], double tolerances[n]) {
+    for (int j = 0; j < n; j++) {
+        double largest = 0.0;
+        for (int i = 0; i < n; i++) {
+            if (fabs(a[i][j]) > largest) {
+                largest = fabs(a[i][j]);
+            }
+        }
+        tolerances[j] = EPSILON * largest;
+    }
+}
 
 // Zastępuje macierz czynnikami: L pod przekątną, U na niej i nad nią.
 // Dla macierzy osobliwej zwraca `false`.
@@ -15,6 +28,8 @@ bool decompose_lu(int n, double a[n][n], int permutation[n]) {
     for (int i = 0; i < n; i++) {
         permutation[i] = i;
     }
+    double tolerances[n];
+    compute_tolerances(n, a, tolerances);
     for (int k = 0; k < n; k++) {
         int r = k;
         for (int i = k + 1; i < n; i++) {
@@ -22,7 +37,7 @@ bool decompose_lu(int n, double a[n][n], int permutation[n]) {
                 r = i;
             }
         }
-        if (fabs(a[r][k]) < EPSILON) {
+        if (fabs(a[r][k]) <= tolerances[k]) {
             return false;
         }
         // Zamieniamy całe wiersze, razem z zapisanymi mnożnikami.

@@ -1,7 +1,9 @@
 // Rozkład LU: znajduje PA = LU i rozwiązuje wiele układów Ax = b.
 // Wejście: n i q, potem n wierszy macierzy A oraz q wektorów b.
 // Wyjście: permutacja, wspólna tablica L i U oraz q rozwiązań albo BRAK.
+#include <algorithm>
 #include <cmath>
+#include <cstddef>
 #include <iomanip>
 #include <iostream>
 #include <numeric>
@@ -13,8 +15,19 @@ using Vector = std::vector<double>;
 using Matrix = std::vector<Vector>;
 using Permutation = std::vector<int>;
 
-// Element główny o mniejszym module uznajemy za zero.
-constexpr double EPSILON = 1e-9;
+// Względny próg zera, z zapasem na narastanie błędów zaokrągleń.
+constexpr double EPSILON = 1e-11;
+
+// Próg zera każdej kolumny, proporcjonalny do jej największego modułu.
+std::vector<double> compute_tolerances(const Matrix& a) {
+    std::vector<double> tolerances(a.front().size());
+    for (const auto& row : a) {
+        for (std::size_t j = 0; j < row.size(); j++) {
+            tolerances[j] = std::max(tolerances[j], EPSILON * std::abs(row[j]));
+        }
+    }
+    return tolerances;
+}
 
 // Zastępuje macierz czynnikami: L pod przekątną, U na niej i nad nią.
 // Zwraca permutację wierszy, o ile macierz nie jest osobliwa.
@@ -22,6 +35,7 @@ std::optional<Permutation> decompose_lu(Matrix& a) {
     const int n = static_cast<int>(a.size());
     Permutation permutation(n);
     std::iota(permutation.begin(), permutation.end(), 0);
+    const std::vector<double> tolerances = compute_tolerances(a);
     for (int k = 0; k < n; k++) {
         int r = k;
         for (int i = k + 1; i < n; i++) {
@@ -29,7 +43,7 @@ std::optional<Permutation> decompose_lu(Matrix& a) {
                 r = i;
             }
         }
-        if (std::abs(a[r][k]) < EPSILON) {
+        if (std::abs(a[r][k]) <= tolerances[k]) {
             return std::nullopt;
         }
         // Zamieniamy całe wiersze, razem z zapisanymi mnożnikami.

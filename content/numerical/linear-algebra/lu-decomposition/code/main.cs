@@ -8,8 +8,19 @@ using System.Linq;
 
 static class Program
 {
-    // Element główny o mniejszym module uznajemy za zero.
-    const double Epsilon = 1e-9;
+    // Względny próg zera, z zapasem na narastanie błędów zaokrągleń.
+    const double Epsilon = 1e-11;
+
+    // Próg zera każdej kolumny, proporcjonalny do jej największego modułu.
+    static double[] ComputeTolerances(double[][] a)
+    {
+        var tolerances = new double[a[0].Length];
+        for (int j = 0; j < tolerances.Length; j++)
+        {
+            tolerances[j] = Epsilon * a.Max(row => Math.Abs(row[j]));
+        }
+        return tolerances;
+    }
 
     // Zastępuje macierz czynnikami: L pod przekątną, U na niej i nad nią.
     // Zwraca permutację wierszy albo `null` dla macierzy osobliwej.
@@ -17,10 +28,11 @@ static class Program
     {
         int n = a.Length;
         int[] permutation = Enumerable.Range(0, n).ToArray();
+        double[] tolerances = ComputeTolerances(a);
         for (int k = 0; k < n; k++)
         {
             int r = Enumerable.Range(k, n - k).MaxBy(i => Math.Abs(a[i][k]));
-            if (Math.Abs(a[r][k]) < Epsilon)
+            if (Math.Abs(a[r][k]) <= tolerances[k])
             {
                 return null;
             }

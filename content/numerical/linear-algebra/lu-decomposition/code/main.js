@@ -5,14 +5,23 @@
 
 const fs = require('node:fs');
 
-// Element główny o mniejszym module uznajemy za zero.
-const EPSILON = 1e-9;
+// Względny próg zera, z zapasem na narastanie błędów zaokrągleń.
+const EPSILON = 1e-11;
+
+// Próg zera każdej kolumny, proporcjonalny do jej największego modułu.
+function computeTolerances(a) {
+  return a[0].map((_, j) => {
+    const magnitudes = a.map(row => Math.abs(row[j]));
+    return EPSILON * Math.max(...magnitudes);
+  });
+}
 
 // Zastępuje macierz czynnikami: L pod przekątną, U na niej i nad nią.
 // Zwraca permutację wierszy albo `null` dla macierzy osobliwej.
 function decomposeLu(a) {
   const n = a.length;
   const permutation = [...a.keys()];
+  const tolerances = computeTolerances(a);
   for (let k = 0; k < n; k++) {
     let r = k;
     for (let i = k + 1; i < n; i++) {
@@ -20,7 +29,7 @@ function decomposeLu(a) {
         r = i;
       }
     }
-    if (Math.abs(a[r][k]) < EPSILON) {
+    if (Math.abs(a[r][k]) <= tolerances[k]) {
       return null;
     }
     // Zamieniamy całe wiersze, razem z zapisanymi mnożnikami.

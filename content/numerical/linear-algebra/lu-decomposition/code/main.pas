@@ -6,32 +6,51 @@ program Main;
 {$mode objfpc}{$H+}
 
 const
-  // Element główny o mniejszym module uznajemy za zero.
-  Epsilon = 1e-9;
+  // Względny próg zera, z zapasem na narastanie błędów zaokrągleń.
+  Epsilon = 1e-11;
 
 type
   TVector = array of Double;
   TMatrix = array of TVector;
   TPermutation = array of Integer;
 
+// Próg zera każdej kolumny, proporcjonalny do jej największego modułu.
+function ComputeTolerances(const A: TMatrix): TVector;
+var
+  I, J: Integer;
+  Largest: Double;
+begin
+  Result := nil;
+  SetLength(Result, Length(A[0]));
+  for J := 0 to High(Result) do
+  begin
+    Largest := 0;
+    for I := 0 to High(A) do
+      if Abs(A[I, J]) > Largest then
+        Largest := Abs(A[I, J]);
+    Result[J] := Epsilon * Largest;
+  end;
+end;
+
 // Zastępuje macierz czynnikami: L pod przekątną, U na niej i nad nią.
 // Dla macierzy osobliwej zwraca `False`.
 function DecomposeLu(var A: TMatrix; out Permutation: TPermutation): Boolean;
 var
   R, Index, I, J, K: Integer;
-  Row: TVector;
+  Row, Tolerances: TVector;
 begin
   Permutation := nil;
   SetLength(Permutation, Length(A));
   for I := 0 to High(A) do
     Permutation[I] := I;
+  Tolerances := ComputeTolerances(A);
   for K := 0 to High(A) do
   begin
     R := K;
     for I := K + 1 to High(A) do
       if Abs(A[I, K]) > Abs(A[R, K]) then
         R := I;
-    if Abs(A[R, K]) < Epsilon then
+    if Abs(A[R, K]) <= Tolerances[K] then
       Exit(False);
     // Zamieniamy całe wiersze, razem z zapisanymi mnożnikami.
     Row := A[K];

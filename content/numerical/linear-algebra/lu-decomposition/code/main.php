@@ -4,8 +4,18 @@
 // Wyjście: permutacja, wspólna tablica L i U oraz q rozwiązań albo BRAK.
 declare(strict_types=1);
 
-// Element główny o mniejszym module uznajemy za zero.
-const EPSILON = 1e-9;
+// Względny próg zera, z zapasem na narastanie błędów zaokrągleń.
+const EPSILON = 1e-11;
+
+// Próg zera każdej kolumny, proporcjonalny do jej największego modułu.
+function computeTolerances(array $a): array
+{
+    $tolerances = [];
+    foreach (array_keys($a[0]) as $j) {
+        $tolerances[] = EPSILON * max(array_map('abs', array_column($a, $j)));
+    }
+    return $tolerances;
+}
 
 // Zastępuje macierz czynnikami: L pod przekątną, U na niej i nad nią.
 // Zwraca permutację wierszy albo `null` dla macierzy osobliwej.
@@ -13,6 +23,7 @@ function decomposeLu(array &$a): ?array
 {
     $n = count($a);
     $permutation = array_keys($a);
+    $tolerances = computeTolerances($a);
     for ($k = 0; $k < $n; $k++) {
         $r = $k;
         for ($i = $k + 1; $i < $n; $i++) {
@@ -20,7 +31,7 @@ function decomposeLu(array &$a): ?array
                 $r = $i;
             }
         }
-        if (abs($a[$r][$k]) < EPSILON) {
+        if (abs($a[$r][$k]) <= $tolerances[$k]) {
             return null;
         }
         // Zamieniamy całe wiersze, razem z zapisanymi mnożnikami.

@@ -6,8 +6,13 @@ import sys
 Vector = list[float]
 Matrix = list[Vector]
 
-# Element główny o mniejszym module uznajemy za zero.
-EPSILON = 1e-9
+# Względny próg zera, z zapasem na narastanie błędów zaokrągleń.
+EPSILON = 1e-11
+
+
+def compute_tolerances(a: Matrix) -> list[float]:
+    """Próg zera każdej kolumny, proporcjonalny do jej największego modułu."""
+    return [EPSILON * max(map(abs, column)) for column in zip(*a)]
 
 
 def decompose_lu(a: Matrix) -> list[int] | None:
@@ -17,9 +22,10 @@ def decompose_lu(a: Matrix) -> list[int] | None:
     """
     n = len(a)
     permutation = list(range(n))
+    tolerances = compute_tolerances(a)
     for k in range(n):
         r = max(range(k, n), key=lambda i: abs(a[i][k]))
-        if abs(a[r][k]) < EPSILON:
+        if abs(a[r][k]) <= tolerances[k]:
             return None
         # Zamieniamy całe wiersze, razem z zapisanymi mnożnikami.
         a[k], a[r] = a[r], a[k]

@@ -2,17 +2,23 @@
 # Wejście: n i q, potem n wierszy macierzy A oraz q wektorów b.
 # Wyjście: permutacja, wspólna tablica L i U oraz q rozwiązań albo BRAK.
 
-# Element główny o mniejszym module uznajemy za zero.
-EPSILON = 1e-9
+# Względny próg zera, z zapasem na narastanie błędów zaokrągleń.
+EPSILON = 1e-11
+
+# Próg zera każdej kolumny, proporcjonalny do jej największego modułu.
+def compute_tolerances(a)
+  a.transpose.map { |column| EPSILON * column.map(&:abs).max }
+end
 
 # Zastępuje macierz czynnikami: L pod przekątną, U na niej i nad nią.
 # Zwraca permutację wierszy albo `nil` dla macierzy osobliwej.
 def decompose_lu(a)
   n = a.size
   permutation = (0...n).to_a
+  tolerances = compute_tolerances(a)
   n.times do |k|
     r = (k...n).max_by { |i| a[i][k].abs }
-    return nil if a[r][k].abs < EPSILON
+    return nil if a[r][k].abs <= tolerances[k]
 
     # Zamieniamy całe wiersze, razem z zapisanymi mnożnikami.
     a[k], a[r] = a[r], a[k]

@@ -8,14 +8,28 @@ Imports System.Globalization
 Imports System.Linq
 
 Module Program
-    ' Element główny o mniejszym module uznajemy za zero.
-    Const Epsilon As Double = 1.0E-9
+    ' Względny próg zera, z zapasem na narastanie błędów zaokrągleń.
+    Const Epsilon As Double = 1.0E-11
+
+    ' Próg zera każdej kolumny, proporcjonalny do jej największego modułu.
+    Function ComputeTolerances(a As Double()()) As Double()
+        Dim tolerances(a(0).Length - 1) As Double
+        For j As Integer = 0 To tolerances.Length - 1
+            Dim largest As Double = 0.0
+            For Each row As Double() In a
+                largest = Math.Max(largest, Math.Abs(row(j)))
+            Next
+            tolerances(j) = Epsilon * largest
+        Next
+        Return tolerances
+    End Function
 
     ' Zastępuje macierz czynnikami: L pod przekątną, U na niej i nad nią.
     ' Zwraca permutację wierszy albo `Nothing` dla macierzy osobliwej.
     Function DecomposeLu(a As Double()()) As Integer()
         Dim n As Integer = a.Length
         Dim permutation As Integer() = Enumerable.Range(0, n).ToArray()
+        Dim tolerances As Double() = ComputeTolerances(a)
         For k As Integer = 0 To n - 1
             Dim r As Integer = k
             For i As Integer = k + 1 To n - 1
@@ -23,7 +37,7 @@ Module Program
                     r = i
                 End If
             Next
-            If Math.Abs(a(r)(k)) < Epsilon Then
+            If Math.Abs(a(r)(k)) <= tolerances(k) Then
                 Return Nothing
             End If
             ' Zamieniamy całe wiersze, razem z zapisanymi mnożnikami.

@@ -8,8 +8,21 @@ import java.util.Scanner;
 import java.util.StringJoiner;
 
 public class Main {
-    // Element główny o mniejszym module uznajemy za zero.
-    private static final double EPSILON = 1e-9;
+    // Względny próg zera, z zapasem na narastanie błędów zaokrągleń.
+    private static final double EPSILON = 1e-11;
+
+    // Próg zera każdej kolumny, proporcjonalny do jej największego modułu.
+    static double[] computeTolerances(double[][] a) {
+        double[] tolerances = new double[a[0].length];
+        for (int j = 0; j < tolerances.length; j++) {
+            double largest = 0.0;
+            for (double[] row : a) {
+                largest = Math.max(largest, Math.abs(row[j]));
+            }
+            tolerances[j] = EPSILON * largest;
+        }
+        return tolerances;
+    }
 
     static Optional<double[][]> invertMatrix(double[][] matrix) {
         int n = matrix.length;
@@ -19,6 +32,7 @@ public class Main {
             a[i] = Arrays.copyOf(matrix[i], 2 * n);
             a[i][n + i] = 1.0;
         }
+        double[] tolerances = computeTolerances(matrix);
         for (int k = 0; k < n; k++) {
             int pivotRow = k;
             for (int i = k + 1; i < n; i++) {
@@ -27,7 +41,7 @@ public class Main {
                 }
             }
             double pivot = a[pivotRow][k];
-            if (Math.abs(pivot) < EPSILON) {
+            if (Math.abs(pivot) <= tolerances[k]) {
                 return Optional.empty();
             }
             double[] row = a[pivotRow];

@@ -6,8 +6,21 @@
 #include <stdio.h>
 #include <stdlib.h>
 
-// Element główny o mniejszym module uznajemy za zero.
-static const double EPSILON = 1e-9;
+// Względny próg zera, z zapasem na narastanie błędów zaokrągleń.
+static const double EPSILON = 1e-11;
+
+// Próg zera każdej kolumny, proporcjonalny do jej największego modułu.
+void compute_tolerances(int n, double a[n][2 * n], double tolerances[n]) {
+    for (int j = 0; j < n; j++) {
+        double largest = 0.0;
+        for (int i = 0; i < n; i++) {
+            if (fabs(a[i][j]) > largest) {
+                largest = fabs(a[i][j]);
+            }
+        }
+        tolerances[j] = EPSILON * largest;
+    }
+}
 
 // Odwraca lewą połowę tablicy i zostawia wynik w prawej.
 // Dla macierzy osobliwej zwraca `false`.
@@ -17,6 +30,8 @@ bool invert_matrix(int n, double a[n][2 * n]) {
             a[i][n + j] = i == j ? 1.0 : 0.0;
         }
     }
+    double tolerances[n];
+    compute_tolerances(n, a, tolerances);
     for (int k = 0; k < n; k++) {
         int pivot_row = k;
         for (int i = k + 1; i < n; i++) {
@@ -25,7 +40,7 @@ bool invert_matrix(int n, double a[n][2 * n]) {
             }
         }
         double pivot = a[pivot_row][k];
-        if (fabs(pivot) < EPSILON) {
+        if (fabs(pivot) <= tolerances[k]) {
             return false;
         }
         // Zamieniamy wiersze i od razu dzielimy przez element główny.

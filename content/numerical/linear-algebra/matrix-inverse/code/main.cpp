@@ -1,7 +1,9 @@
 // Macierz odwrotna: wyznacza ją metodą Gaussa-Jordana.
 // Wejście: n, potem n wierszy po n liczb rzeczywistych.
 // Wyjście: wiersze macierzy odwrotnej albo BRAK dla macierzy osobliwej.
+#include <algorithm>
 #include <cmath>
+#include <cstddef>
 #include <iomanip>
 #include <iostream>
 #include <optional>
@@ -10,8 +12,19 @@
 using Row = std::vector<double>;
 using Matrix = std::vector<Row>;
 
-// Element główny o mniejszym module uznajemy za zero.
-constexpr double EPSILON = 1e-9;
+// Względny próg zera, z zapasem na narastanie błędów zaokrągleń.
+constexpr double EPSILON = 1e-11;
+
+// Próg zera każdej kolumny, proporcjonalny do jej największego modułu.
+std::vector<double> compute_tolerances(const Matrix& a) {
+    std::vector<double> tolerances(a.front().size());
+    for (const auto& row : a) {
+        for (std::size_t j = 0; j < row.size(); j++) {
+            tolerances[j] = std::max(tolerances[j], EPSILON * std::abs(row[j]));
+        }
+    }
+    return tolerances;
+}
 
 std::optional<Matrix> invert_matrix(Matrix a) {
     const int n = static_cast<int>(a.size());
@@ -20,6 +33,7 @@ std::optional<Matrix> invert_matrix(Matrix a) {
         a[i].resize(2 * n);
         a[i][n + i] = 1.0;
     }
+    const std::vector<double> tolerances = compute_tolerances(a);
     for (int k = 0; k < n; k++) {
         int pivot_row = k;
         for (int i = k + 1; i < n; i++) {
@@ -28,7 +42,7 @@ std::optional<Matrix> invert_matrix(Matrix a) {
             }
         }
         const double pivot = a[pivot_row][k];
-        if (std::abs(pivot) < EPSILON) {
+        if (std::abs(pivot) <= tolerances[k]) {
             return std::nullopt;
         }
         a[k].swap(a[pivot_row]);

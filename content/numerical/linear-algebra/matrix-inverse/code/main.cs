@@ -8,8 +8,19 @@ using System.Linq;
 
 static class Program
 {
-    // Element główny o mniejszym module uznajemy za zero.
-    const double Epsilon = 1e-9;
+    // Względny próg zera, z zapasem na narastanie błędów zaokrągleń.
+    const double Epsilon = 1e-11;
+
+    // Próg zera każdej kolumny, proporcjonalny do jej największego modułu.
+    static double[] ComputeTolerances(double[][] a)
+    {
+        var tolerances = new double[a[0].Length];
+        for (int j = 0; j < tolerances.Length; j++)
+        {
+            tolerances[j] = Epsilon * a.Max(row => Math.Abs(row[j]));
+        }
+        return tolerances;
+    }
 
     // Dla macierzy osobliwej zwraca `null`.
     static double[][]? InvertMatrix(double[][] matrix)
@@ -22,12 +33,13 @@ static class Program
             matrix[i].CopyTo(a[i], 0);
             a[i][n + i] = 1.0;
         }
+        double[] tolerances = ComputeTolerances(matrix);
         for (int k = 0; k < n; k++)
         {
             var candidates = Enumerable.Range(k, n - k);
             int pivotRow = candidates.MaxBy(i => Math.Abs(a[i][k]));
             double pivot = a[pivotRow][k];
-            if (Math.Abs(pivot) < Epsilon)
+            if (Math.Abs(pivot) <= tolerances[k])
             {
                 return null;
             }

@@ -5,14 +5,23 @@
 
 const fs = require('node:fs');
 
-// Element główny o mniejszym module uznajemy za zero.
-const EPSILON = 1e-9;
+// Względny próg zera, z zapasem na narastanie błędów zaokrągleń.
+const EPSILON = 1e-11;
+
+// Próg zera każdej kolumny, proporcjonalny do jej największego modułu.
+function computeTolerances(a) {
+  return a[0].map((_, j) => {
+    const magnitudes = a.map(row => Math.abs(row[j]));
+    return EPSILON * Math.max(...magnitudes);
+  });
+}
 
 // Dla macierzy osobliwej zwraca `null`.
 function invertMatrix(matrix) {
   const n = matrix.length;
   const identity = matrix.map((row, i) => row.map((_, j) => Number(i === j)));
   const a = matrix.map((row, i) => [...row, ...identity[i]]);
+  const tolerances = computeTolerances(matrix);
   for (let k = 0; k < n; k++) {
     let pivotRow = k;
     for (let i = k + 1; i < n; i++) {
@@ -21,7 +30,7 @@ function invertMatrix(matrix) {
       }
     }
     const pivot = a[pivotRow][k];
-    if (Math.abs(pivot) < EPSILON) {
+    if (Math.abs(pivot) <= tolerances[k]) {
       return null;
     }
     [a[k], a[pivotRow]] = [a[pivotRow], a[k]];

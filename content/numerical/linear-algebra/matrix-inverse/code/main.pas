@@ -6,12 +6,30 @@ program Main;
 {$mode objfpc}{$H+}
 
 const
-  // Element główny o mniejszym module uznajemy za zero.
-  Epsilon = 1e-9;
+  // Względny próg zera, z zapasem na narastanie błędów zaokrągleń.
+  Epsilon = 1e-11;
 
 type
   TRow = array of Double;
   TMatrix = array of TRow;
+
+// Próg zera każdej kolumny, proporcjonalny do jej największego modułu.
+function ComputeTolerances(const A: TMatrix): TRow;
+var
+  I, J: Integer;
+  Largest: Double;
+begin
+  Result := nil;
+  SetLength(Result, Length(A[0]));
+  for J := 0 to High(Result) do
+  begin
+    Largest := 0;
+    for I := 0 to High(A) do
+      if Abs(A[I, J]) > Largest then
+        Largest := Abs(A[I, J]);
+    Result[J] := Epsilon * Largest;
+  end;
+end;
 
 // Dla macierzy osobliwej zwraca `False`.
 function InvertMatrix(const Matrix: TMatrix; out Inverse: TMatrix): Boolean;
@@ -19,7 +37,7 @@ var
   N, PivotRow, I, J, K: Integer;
   Pivot, Multiplier: Double;
   A: TMatrix = nil;
-  Row: TRow;
+  Row, Tolerances: TRow;
 begin
   Inverse := nil;
   N := Length(Matrix);
@@ -31,6 +49,7 @@ begin
       A[I, J] := Matrix[I, J];
     A[I, N + I] := 1;
   end;
+  Tolerances := ComputeTolerances(Matrix);
   for K := 0 to N - 1 do
   begin
     PivotRow := K;
@@ -38,7 +57,7 @@ begin
       if Abs(A[I, K]) > Abs(A[PivotRow, K]) then
         PivotRow := I;
     Pivot := A[PivotRow, K];
-    if Abs(Pivot) < Epsilon then
+    if Abs(Pivot) <= Tolerances[K] then
       Exit(False);
     Row := A[K];
     A[K] := A[PivotRow];

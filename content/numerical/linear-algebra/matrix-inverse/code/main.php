@@ -4,8 +4,18 @@
 // Wyjście: wiersze macierzy odwrotnej albo BRAK dla macierzy osobliwej.
 declare(strict_types=1);
 
-// Element główny o mniejszym module uznajemy za zero.
-const EPSILON = 1e-9;
+// Względny próg zera, z zapasem na narastanie błędów zaokrągleń.
+const EPSILON = 1e-11;
+
+// Próg zera każdej kolumny, proporcjonalny do jej największego modułu.
+function computeTolerances(array $a): array
+{
+    $tolerances = [];
+    foreach (array_keys($a[0]) as $j) {
+        $tolerances[] = EPSILON * max(array_map('abs', array_column($a, $j)));
+    }
+    return $tolerances;
+}
 
 // Dla macierzy osobliwej zwraca `null`.
 function invertMatrix(array $matrix): ?array
@@ -17,6 +27,7 @@ function invertMatrix(array $matrix): ?array
         $a[$i] = array_pad($row, 2 * $n, 0.0);
         $a[$i][$n + $i] = 1.0;
     }
+    $tolerances = computeTolerances($matrix);
     for ($k = 0; $k < $n; $k++) {
         $pivotRow = $k;
         for ($i = $k + 1; $i < $n; $i++) {
@@ -25,7 +36,7 @@ function invertMatrix(array $matrix): ?array
             }
         }
         $pivot = $a[$pivotRow][$k];
-        if (abs($pivot) < EPSILON) {
+        if (abs($pivot) <= $tolerances[$k]) {
             return null;
         }
         [$a[$k], $a[$pivotRow]] = [$a[$pivotRow], $a[$k]];

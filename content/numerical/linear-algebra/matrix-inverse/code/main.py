@@ -5,18 +5,24 @@ import sys
 
 Matrix = list[list[float]]
 
-# Element główny o mniejszym module uznajemy za zero.
-EPSILON = 1e-9
+# Względny próg zera, z zapasem na narastanie błędów zaokrągleń.
+EPSILON = 1e-11
+
+
+def compute_tolerances(a: Matrix) -> list[float]:
+    """Próg zera każdej kolumny, proporcjonalny do jej największego modułu."""
+    return [EPSILON * max(map(abs, column)) for column in zip(*a)]
 
 
 def invert_matrix(matrix: Matrix) -> Matrix | None:
     n = len(matrix)
     identity = [[float(i == j) for j in range(n)] for i in range(n)]
     a = [left + right for left, right in zip(matrix, identity)]
+    tolerances = compute_tolerances(matrix)
     for k in range(n):
         pivot_row = max(range(k, n), key=lambda i: abs(a[i][k]))
         pivot = a[pivot_row][k]
-        if abs(pivot) < EPSILON:
+        if abs(pivot) <= tolerances[k]:
             return None
         a[k], a[pivot_row] = a[pivot_row], a[k]
         a[k] = [value / pivot for value in a[k]]

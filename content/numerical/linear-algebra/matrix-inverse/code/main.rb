@@ -2,18 +2,24 @@
 # Wejście: n, potem n wierszy po n liczb rzeczywistych.
 # Wyjście: wiersze macierzy odwrotnej albo BRAK dla macierzy osobliwej.
 
-# Element główny o mniejszym module uznajemy za zero.
-EPSILON = 1e-9
+# Względny próg zera, z zapasem na narastanie błędów zaokrągleń.
+EPSILON = 1e-11
+
+# Próg zera każdej kolumny, proporcjonalny do jej największego modułu.
+def compute_tolerances(a)
+  a.transpose.map { |column| EPSILON * column.map(&:abs).max }
+end
 
 # Dla macierzy osobliwej zwraca `nil`.
 def invert_matrix(matrix)
   n = matrix.size
   identity = Array.new(n) { |i| Array.new(n) { |j| i == j ? 1.0 : 0.0 } }
   a = matrix.zip(identity).map(&:flatten)
+  tolerances = compute_tolerances(matrix)
   n.times do |k|
     pivot_row = (k...n).max_by { |i| a[i][k].abs }
     pivot = a[pivot_row][k]
-    return nil if pivot.abs < EPSILON
+    return nil if pivot.abs <= tolerances[k]
 
     a[k], a[pivot_row] = a[pivot_row], a[k]
     a[k].map! { |value| value.fdiv(pivot) }

@@ -8,8 +8,21 @@ Imports System.Globalization
 Imports System.Linq
 
 Module Program
-    ' Element główny o mniejszym module uznajemy za zero.
-    Const Epsilon As Double = 1.0E-9
+    ' Względny próg zera, z zapasem na narastanie błędów zaokrągleń.
+    Const Epsilon As Double = 1.0E-11
+
+    ' Próg zera każdej kolumny, proporcjonalny do jej największego modułu.
+    Function ComputeTolerances(a As Double()()) As Double()
+        Dim tolerances(a(0).Length - 1) As Double
+        For j As Integer = 0 To tolerances.Length - 1
+            Dim largest As Double = 0.0
+            For Each row As Double() In a
+                largest = Math.Max(largest, Math.Abs(row(j)))
+            Next
+            tolerances(j) = Epsilon * largest
+        Next
+        Return tolerances
+    End Function
 
     ' Dla macierzy osobliwej zwraca `Nothing`.
     Function InvertMatrix(matrix As Double()()) As Double()()
@@ -21,6 +34,7 @@ Module Program
             matrix(i).CopyTo(a(i), 0)
             a(i)(n + i) = 1.0
         Next
+        Dim tolerances As Double() = ComputeTolerances(matrix)
         For k As Integer = 0 To n - 1
             Dim pivotRow As Integer = k
             For i As Integer = k + 1 To n - 1
@@ -29,7 +43,7 @@ Module Program
                 End If
             Next
             Dim pivot As Double = a(pivotRow)(k)
-            If Math.Abs(pivot) < Epsilon Then
+            If Math.Abs(pivot) <= tolerances(k) Then
                 Return Nothing
             End If
             Dim topRow As Double() = a(k)
