@@ -87,7 +87,7 @@ function createRandomPoints(count: number, dimension: number): Point[] {
 
 export default defineCases({
   input:
-    'Dodatnie liczby $n$, $d$ i $k$, potem $n$ punktów, a na końcu $k$ środków początkowych. Każdy punkt i środek to $d$ liczb rzeczywistych. Moduły współrzędnych nie przekraczają $10^6$.',
+    'Dodatnie liczby $n$, $d$ i $k$, potem $n$ punktów, a na końcu $k$ środków początkowych. Każdy punkt i środek to $d$ liczb rzeczywistych. Moduły współrzędnych nie przekraczają $10^6$. Wszystkie cyfry kosztu są wiarygodne dla modułów do 1000 i $nd \\le 10^4$.',
   output:
     'Koszt $J$, pod nim numery skupień kolejnych punktów, a dalej $k$ środków, po jednym w wierszu. Liczby rzeczywiste mają cztery cyfry po kropce. Odległości są liczone w typie `double`, więc o remisie między środkami może rozstrzygnąć błąd zaokrąglenia.',
   tolerance: 1e-4,

@@ -127,11 +127,11 @@ function drawMultiples(): Drawing {
 export const chordAndTangent = drawSteps(
   [
     {
-      label: 'Dwa różne punkty: sieczna',
+      label: 'dwa różne punkty: sieczna',
       drawing: drawRealSum(getRealCurvePoint(-0.2), getRealCurvePoint(1.25)),
     },
     {
-      label: 'Podwojenie punktu: styczna',
+      label: 'podwojenie punktu: styczna',
       drawing: drawRealSum({x: 1, y: 1}, {x: 1, y: 1}),
     },
   ],

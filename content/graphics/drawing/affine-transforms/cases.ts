@@ -75,7 +75,7 @@ function createRandomOperation(): Operation {
 
 export default defineCases({
   input:
-    'Liczby $k$ i $n$, potem $k$ przekształceń w kolejności wykonywania i $n$ punktów (par liczb rzeczywistych). Przekształcenie to `T e f` (przesunięcie), `S a d` (skalowanie), `H b` (pochylenie) albo `R` i kąt obrotu w stopniach. Moduły danych i wyników, także pośrednich, nie mogą przekroczyć $10^{20}$.',
+    'Liczby $k$ i $n$, potem $k$ przekształceń w kolejności wykonywania i $n$ punktów (par liczb rzeczywistych). Przekształcenie to `T e f` (przesunięcie), `S a d` (skalowanie), `H b` (pochylenie) albo `R` i kąt obrotu w stopniach. Zakładamy $k \\le 100$, moduły kątów do 1000, a pozostałych danych i wyników, także pośrednich, do $10^7$. Silne skalowanie i pochylenie powiększają błąd zaokrągleń.',
   output:
     'Dwa górne wiersze złożonej macierzy, a pod nimi $n$ przekształconych punktów. Każda liczba ma cztery cyfry po kropce.',
   tolerance: 1e-4,

@@ -57,7 +57,7 @@ function sampleRandomSpline(nodeCount: number, queryCount: number): CaseData {
 
 export default defineCases({
   input:
-    'Liczba węzłów $n \\ge 2$ i liczba zapytań $q$, potem $n$ par $x_i$, $y_i$ o ściśle rosnących $x_i$ oraz $q$ argumentów z przedziału $[x_0, x_{n-1}]$. Moduły danych i wyników, także pośrednich, nie mogą przekroczyć $10^{20}$.',
+    'Liczba węzłów $n \\ge 2$ i liczba zapytań $q$, potem $n$ par $x_i$, $y_i$ o ściśle rosnących $x_i$ oraz $q$ argumentów z przedziału $[x_0, x_{n-1}]$. Wszystkie cyfry wyniku są wiarygodne dla $n \\le 10^4$, $|x_i| \\le 10^4$ z dwiema cyframi po kropce i funkcji o module do 1000 w całym przedziale.',
   output:
     'Dla każdego argumentu wiersz z wartością naturalnej funkcji sklejanej, z sześcioma cyframi po kropce.',
   tolerance: 1e-6,

@@ -25,7 +25,7 @@ const chebyshevNodes = Array.from({length: CHEBYSHEV_NODE_COUNT}, (_, i) =>
 
 export default defineCases({
   input:
-    'Liczba punktów $n \\ge 1$ i liczba argumentów $q$, potem $n$ par $x_i$, $y_i$, a na końcu $q$ argumentów. Moduły danych i wyników, także pośrednich, nie mogą przekroczyć $10^{20}$.',
+    'Liczba punktów $n \\ge 1$ i liczba argumentów $q$, potem $n$ par $x_i$, $y_i$, a na końcu $q$ argumentów. Wszystkie cyfry wyniku są wiarygodne dla $n \\le 10$ równoodległych węzłów, argumentów między nimi i danych o modułach do 100 z dwiema cyframi po kropce.',
   output:
     'Wartości wielomianu z sześcioma cyframi po kropce, po jednej w wierszu, albo słowo `BRAK`, gdy któryś węzeł się powtarza.',
   tolerance: 1e-6,

@@ -50,7 +50,7 @@ const randomX = random.integers(5000, -1000, 1000);
 
 export default defineCases({
   input:
-    'Liczba pomiarów $n$, a po niej $n$ par liczb rzeczywistych $x_i$, $y_i$. Moduły danych i wyników, także pośrednich, nie mogą przekroczyć $10^{20}$.',
+    'Liczba pomiarów $n$, a po niej $n$ par liczb rzeczywistych $x_i$, $y_i$. Dane mają do 13 cyfr, w tym do 9 po kropce. Wszystkie cyfry wyniku są wiarygodne dla $n \\le 1000$ i danych o modułach do 100 z jedną cyfrą po kropce. Przy dużych $x_i$ dokładność traci zwłaszcza $b$.',
   output:
     'W pierwszym wierszu $a$ i $b$, w drugim suma kwadratów reszt, z sześcioma cyframi po kropce. Jeśli nie ma dwóch różnych $x_i$, słowo `BRAK`.',
   tolerance: 1e-6,
@@ -78,6 +78,11 @@ export default defineCases({
       'large x offset',
       SAMPLE_X.map(x => x + 1e9),
       [2, 2, 5, 4, 6],
+    ),
+    createCase(
+      'residuals at millisecond timestamps',
+      [1, 2, 4, 9].map(x => x + 1.7e12),
+      [1, 2, 5, 8],
     ),
     createCase(
       'many noisy points',

@@ -35,7 +35,7 @@ function createCase(
 
 export default defineCases({
   input:
-    'Chwila początkowa $a$, chwila końcowa $b$, wartość $y(a)$ i liczba kroków $n \\ge 1$. Moduły przybliżeń nie mogą przekroczyć $10^{15}$, co grozi przy zbyt długim kroku.',
+    'Chwila początkowa $a$, chwila końcowa $b$, wartość $y(a)$ i liczba kroków $n \\ge 1$. Wszystkie cyfry wyniku są wiarygodne dla $a \\le b$, $n \\le 10^5$, kroku do 1 i danych o modułach do $10^4$. Przy zbyt długim kroku przybliżenia rosną wykładniczo.',
   output:
     "Wartość $y(b)$ dla równania $y' = t - y$ według metody Eulera, a w drugim wierszu według RK4, z sześcioma cyframi po kropce.",
   tolerance: 1e-6,

@@ -20,7 +20,7 @@ function createCase(
 
 export default defineCases({
   input:
-    'Granice całkowania $a$ i $b$ oraz liczba par pasków $m \\ge 1$. Moduły granic nie przekraczają $10^6$.',
+    'Granice całkowania $a$ i $b$ oraz liczba par pasków $m \\ge 1$. Moduły granic nie przekraczają 100, a $m \\le 10^5$.',
   output:
     'Przybliżenie całki z funkcji $e^{-x^2}$ z dziewięcioma cyframi po kropce.',
   tolerance: 1e-9,

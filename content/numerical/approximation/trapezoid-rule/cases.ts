@@ -49,7 +49,7 @@ function createCase(
 
 export default defineCases({
   input:
-    'Stopień całkowanego wielomianu, jego współczynniki od najwyższej potęgi, a potem granice $a$ i $b$ oraz liczba pasków $n \\ge 1$. Moduły danych i wyników, także pośrednich, nie mogą przekroczyć $10^{20}$.',
+    'Stopień całkowanego wielomianu, jego współczynniki od najwyższej potęgi, a potem granice $a$ i $b$ oraz liczba pasków $n \\ge 1$. Zakładamy stopień do 5, $n \\le 10^5$ oraz współczynniki i granice o modułach do 10.',
   output:
     'Wynik metody prostokątów środkowych, a pod nim wynik metody trapezów, oba z sześcioma cyframi po kropce.',
   tolerance: 1e-6,

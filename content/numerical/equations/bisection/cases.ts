@@ -24,7 +24,7 @@ function createCase(
 
 export default defineCases({
   input:
-    'Funkcją $f$ jest wielomian. Podajemy jego stopień $n$ i $n + 1$ współczynników od najwyższej potęgi, a potem końce przedziału $a < b$ oraz dokładność $\\varepsilon > 0$. Moduły końców nie przekraczają $10^{20}$, a wartości $f$ muszą mieścić się w typie `double`.',
+    'Funkcją $f$ jest wielomian. Podajemy jego stopień $n$ i $n + 1$ współczynników od najwyższej potęgi, a potem końce przedziału $a < b$ oraz dokładność $\\varepsilon > 0$. Moduły końców nie przekraczają $10^9$. Dokładność $10^{-10}$ jest osiągalna dla $n \\le 5$ i całkowitych współczynników o modułach do 100, o ile pierwiastki nie są wielokrotne ani bardzo bliskie.',
   output:
     'Przybliżenie miejsca zerowego z dziesięcioma cyframi po kropce albo `BRAK`, gdy wartości na końcach są obie dodatnie lub obie ujemne. Wartości są liczone w typie `double`, więc zaokrąglenie może ukryć miejsce zerowe leżące na samym końcu przedziału.',
   tolerance: 1e-10,

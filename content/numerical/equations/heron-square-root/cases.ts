@@ -16,7 +16,7 @@ const random = createRandom(6);
 
 export default defineCases({
   input:
-    'Liczba pierwiastków do obliczenia $n$ i dokładność względna $\\varepsilon \\ge 10^{-15}$, a potem $n$ liczb rzeczywistych nie większych niż $10^{30}$.',
+    'Liczba pierwiastków do obliczenia $n$ i dokładność względna $\\varepsilon \\ge 10^{-15}$, a potem $n$ liczb rzeczywistych nie większych niż $10^{30}$. Dziesięć cyfr po kropce jest wiarygodnych dla liczb do $10^8$ i $\\varepsilon = 10^{-15}$, a dla większych liczb około 15 cyfr znaczących.',
   output:
     'W osobnych wierszach przybliżenia pierwiastków z dziesięcioma cyframi po kropce, a dla liczb ujemnych `BRAK`.',
   tolerance: 1e-10,

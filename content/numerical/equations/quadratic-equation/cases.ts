@@ -36,7 +36,7 @@ function createRandomEquations(count: number): Equation[] {
 
 export default defineCases({
   input:
-    'Liczba równań $n$, a potem dla każdego z nich współczynniki rzeczywiste $a \\ne 0$, $b$ i $c$. Niezerowe współczynniki mają moduły od $10^{-100}$ do $10^{100}$, a moduły pierwiastków nie przekraczają $10^{20}$.',
+    'Liczba równań $n$, a potem dla każdego z nich współczynniki rzeczywiste $a \\ne 0$, $b$ i $c$. Niezerowe współczynniki mają moduły od $10^{-100}$ do $10^{100}$, a moduły pierwiastków nie przekraczają $10^{18}$. Wszystkie cyfry wyniku są wiarygodne dla współczynników całkowitych o modułach do $10^4$, a dla innych najwyżej 15 cyfr znaczących.',
   output:
     'Dla każdego równania wiersz z jego różnymi pierwiastkami, rosnąco i z dziesięcioma cyframi po kropce, albo `BRAK`. O liczbie pierwiastków decyduje wyróżnik obliczony w typie `double`: gdy $b^2$ i $4ac$ są równe lub prawie równe, zaokrąglenia mogą ją zmienić.',
   tolerance: 1e-10,

@@ -41,7 +41,7 @@ function createRankOneUpdateCase(name: string, n: number): TestCase {
 
 export default defineCases({
   input:
-    'Liczba $n \\ge 1$ i $n$ wierszy po $n$ liczb rzeczywistych. Moduł wyznacznika nie powinien przekraczać $10^{15}$.',
+    'Liczba $n \\ge 1$ i $n$ wierszy po $n$ liczb rzeczywistych. Wszystkie cyfry wyniku są wiarygodne dla $n \\le 6$ i elementów o modułach do 10 albo dla $n \\le 3$ i modułów do 100.',
   output:
     'Wyznacznik z sześcioma cyframi po kropce. Dla macierzy osobliwej błąd zaokrągleń może dać `-0.000000`, a przy dużych elementach także wynik wyraźnie różny od zera.',
   tolerance: 1e-6,

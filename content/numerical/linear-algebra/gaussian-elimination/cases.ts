@@ -33,7 +33,7 @@ function createRandomCase(name: string, n: number): TestCase {
 
 export default defineCases({
   input:
-    'Liczba równań $n \\ge 1$, a potem dla każdego równania $n$ współczynników i wyraz wolny. Ułamki zapisujemy z kropką. Moduły danych i wyników, także pośrednich, nie mogą przekroczyć $10^{20}$.',
+    'Liczba równań $n \\ge 1$, a potem dla każdego równania $n$ współczynników i wyraz wolny. Ułamki zapisujemy z kropką. Wszystkie cyfry wyniku są wiarygodne dla $n \\le 100$, gdy dane, wyniki i elementy macierzy odwrotnej mają moduły do 100.',
   output:
     'Niewiadome z sześcioma cyframi po kropce, `BRAK` dla układu sprzecznego albo `INF` dla nieoznaczonego. Zapis `-0.000000` oznacza zero. Ustalając rodzaj układu, za zero uznajemy liczbę, której moduł nie przekracza $10^{-11}$ największego modułu w tej samej kolumnie danych.',
   tolerance: 1e-6,

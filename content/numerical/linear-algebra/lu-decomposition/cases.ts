@@ -71,7 +71,7 @@ function createRandomCase(
 
 export default defineCases({
   input:
-    'Liczby $n \\ge 1$ i $q \\ge 0$, potem $n$ wierszy macierzy $A$ oraz $q$ prawych stron po $n$ liczb. Moduły danych i wyników, także pośrednich, nie mogą przekroczyć $10^{20}$.',
+    'Liczby $n \\ge 1$ i $q \\ge 0$, potem $n$ wierszy macierzy $A$ oraz $q$ prawych stron po $n$ liczb. Wszystkie cyfry wyniku są wiarygodne dla $n \\le 100$, gdy dane, wyniki i elementy macierzy odwrotnej mają moduły do 100.',
   output:
     'Tablica $p$, potem $n$ wierszy wspólnej tablicy czynników $L$ i $U$, a na końcu $q$ rozwiązań. Liczby rzeczywiste mają sześć cyfr po kropce, a `-0.000000` oznacza zero. Gdy moduł elementu głównego nie przekracza $10^{-11}$ największego modułu w tej samej kolumnie danych, jedynym wynikiem jest `BRAK`.',
   tolerance: 1e-6,

@@ -32,7 +32,7 @@ function createOrthogonalCase(name: string, n: number): TestCase {
 
 export default defineCases({
   input:
-    'Rozmiar $n \\ge 1$, a po nim macierz: $n$ wierszy po $n$ liczb rzeczywistych. Moduły danych i wyników, także pośrednich, nie mogą przekroczyć $10^{20}$.',
+    'Rozmiar $n \\ge 1$, a po nim macierz: $n$ wierszy po $n$ liczb rzeczywistych. Wszystkie cyfry wyniku są wiarygodne dla $n \\le 100$, gdy elementy macierzy i jej odwrotności mają moduły do 100.',
   output:
     'Wiersze macierzy odwrotnej z sześcioma cyframi po kropce albo `BRAK`, gdy macierz jest osobliwa. Zapis `-0.000000` oznacza zero. Za osobliwą uznajemy macierz, dla której moduł obliczonego elementu głównego nie przekracza $10^{-11}$ największego modułu w tej samej kolumnie danych.',
   tolerance: 1e-6,

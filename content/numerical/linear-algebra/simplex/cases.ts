@@ -70,7 +70,7 @@ function checkOptimalEdge({output}: {output: string}): string | null {
 
 export default defineCases({
   input:
-    'Liczba zmiennych $n \\ge 1$ i liczba ograniczeń $m \\ge 1$. Potem $n$ współczynników maksymalizowanej funkcji celu oraz $m$ nierówności ze znakiem $\\le$: po $n$ współczynników i prawa strona, która może być ujemna. Zmienne są nieujemne. Moduły danych i wyników, także pośrednich, nie mogą przekroczyć $10^{20}$.',
+    'Liczba zmiennych $n \\ge 1$ i liczba ograniczeń $m \\ge 1$. Potem $n$ współczynników maksymalizowanej funkcji celu oraz $m$ nierówności ze znakiem $\\le$: po $n$ współczynników i prawa strona, która może być ujemna. Zmienne są nieujemne. Wszystkie cyfry wyniku są wiarygodne dla $n, m \\le 15$, danych całkowitych o modułach do 100 i wyników do $10^4$. Liczby o module do $10^{-9}$ program uznaje za zero.',
   output:
     'Maksimum funkcji celu, a pod nim wartości zmiennych, wszystko z sześcioma cyframi po kropce. Dla sprzecznych ograniczeń `BRAK`, a dla nieograniczonej funkcji celu `INF`.',
   tolerance: TOLERANCE,

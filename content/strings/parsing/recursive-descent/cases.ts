@@ -70,7 +70,7 @@ function createRandomExpression(depth: number): Expression {
 
 export default defineCases({
   input:
-    'Liczba $q$, a pod nią $q$ wierszy po najwyżej $100\\,000$ znaków. Wyrażenie składa się z liczb naturalnych, znaków `+`, `-`, `*`, `/`, nawiasów okrągłych i spacji. Nawiasy i jednoargumentowe minusy tworzą najwyżej 200 poziomów. Liczby i wyniki działań nie przekraczają $10^{15}$ co do wartości bezwzględnej.',
+    'Liczba $q$, a pod nią $q$ wierszy po najwyżej $100\\,000$ znaków. Wyrażenie składa się z liczb naturalnych, znaków `+`, `-`, `*`, `/`, nawiasów okrągłych i spacji. Nawiasy i jednoargumentowe minusy tworzą najwyżej 200 poziomów. Liczby i wyniki działań nie przekraczają $10^{15}$ co do wartości bezwzględnej. Każde działanie zachowuje około 15 cyfr znaczących, więc powyżej $10^{10}$ cyfry po kropce mogą być niedokładne.',
   output:
     'Dla każdego wiersza wartość z czterema cyframi po kropce albo słowo `BRAK` i liczony od 0 indeks błędu. Urwane wyrażenie ma błąd tuż za ostatnim znakiem, a dzielenie przez zero – na swoim ukośniku. Dzielnik jest liczony w typie `double`, więc zaokrąglenia mogą zdecydować o tym, czy wyjdzie równy zeru.',
   tolerance: 1e-4,

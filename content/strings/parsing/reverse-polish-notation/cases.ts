@@ -39,7 +39,7 @@ function createRandomExpression(depth: number): Expression {
 
 export default defineCases({
   input:
-    'Liczba $q$, a pod nią $q$ wyrażeń w ONP, każde w wierszu o długości do $100\\,000$ znaków. Tokeny są oddzielone spacjami. Token to operator `+`, `-`, `*`, `/` albo liczba, która może mieć minus i kropkę dziesiętną. Liczby i wyniki działań nie przekraczają $10^{15}$ co do wartości bezwzględnej.',
+    'Liczba $q$, a pod nią $q$ wyrażeń w ONP, każde w wierszu o długości do $100\\,000$ znaków. Tokeny są oddzielone spacjami. Token to operator `+`, `-`, `*`, `/` albo liczba, która może mieć minus i kropkę dziesiętną. Liczby i wyniki działań nie przekraczają $10^{15}$ co do wartości bezwzględnej. Każde działanie zachowuje około 15 cyfr znaczących, więc powyżej $10^{10}$ cyfry po kropce mogą być niedokładne.',
   output:
     'Wartość każdego wyrażenia z czterema cyframi po kropce. `BRAK` oznacza złą liczbę argumentów lub dzielenie przez zero. Dzielnik jest liczony w typie `double`, więc zaokrąglenia mogą zdecydować o tym, czy wyjdzie równy zeru.',
   tolerance: 1e-4,

@@ -10,7 +10,7 @@ import java.util.Scanner;
 public class Main {
     record Point(double x, double y) {}
 
-    record Line(double slope, double intercept) {}
+    record Line(double slope, double intercept, Point mean) {}
 
     static Optional<Line> fitLeastSquares(List<Point> points) {
         // Porównujemy same x: zaokrąglona średnia może dać niezerowy mianownik.
@@ -30,14 +30,17 @@ public class Main {
         }
         double slope = sumXy / sumXx;
         // Najlepsza prosta przechodzi przez środek ciężkości.
-        return Optional.of(new Line(slope, meanY - slope * meanX));
+        double intercept = meanY - slope * meanX;
+        return Optional.of(new Line(slope, intercept, new Point(meanX, meanY)));
     }
 
+    // Odchylenia od średnich, bo przy dużych x wyrazy ax i b prawie się znoszą.
     static double computeSquaredError(List<Point> points, Line line) {
         double error = 0.0;
         for (Point point : points) {
-            double prediction = line.slope() * point.x() + line.intercept();
-            double residual = point.y() - prediction;
+            double u = point.x() - line.mean().x();
+            double v = point.y() - line.mean().y();
+            double residual = v - line.slope() * u;
             error += residual * residual;
         }
         return error;

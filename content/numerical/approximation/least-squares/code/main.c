@@ -13,6 +13,7 @@ typedef struct {
 typedef struct {
     double slope;
     double intercept;
+    Point mean;
 } Line;
 
 // Zwraca `false`, gdy punkty nie wyznaczają nachylenia.
@@ -42,14 +43,17 @@ bool fit_least_squares(const Point *points, int n, Line *line) {
     line->slope = sum_xy / sum_xx;
     // Najlepsza prosta przechodzi przez środek ciężkości.
     line->intercept = mean_y - line->slope * mean_x;
+    line->mean = (Point){mean_x, mean_y};
     return true;
 }
 
+// Odchylenia od średnich, bo przy dużych x wyrazy ax i b prawie się znoszą.
 double compute_squared_error(const Point *points, int n, Line line) {
     double error = 0.0;
     for (int i = 0; i < n; i++) {
-        double prediction = line.slope * points[i].x + line.intercept;
-        double residual = points[i].y - prediction;
+        double u = points[i].x - line.mean.x;
+        double v = points[i].y - line.mean.y;
+        double residual = v - line.slope * u;
         error += residual * residual;
     }
     return error;

@@ -15,6 +15,7 @@ struct Point {
 struct Line {
     double slope;
     double intercept;
+    Point mean;
 };
 
 std::optional<Line> fit_least_squares(const std::vector<Point>& points) {
@@ -41,13 +42,15 @@ std::optional<Line> fit_least_squares(const std::vector<Point>& points) {
     }
     const double slope = sum_xy / sum_xx;
     // Najlepsza prosta przechodzi przez środek ciężkości.
-    return Line{slope, mean_y - slope * mean_x};
+    return Line{slope, mean_y - slope * mean_x, {mean_x, mean_y}};
 }
 
+// Odchylenia od średnich, bo przy dużych x wyrazy ax i b prawie się znoszą.
 double compute_squared_error(const std::vector<Point>& points, Line line) {
     double error = 0.0;
     for (const auto& [x, y] : points) {
-        const double residual = y - (line.slope * x + line.intercept);
+        const double residual =
+            (y - line.mean.y) - line.slope * (x - line.mean.x);
         error += residual * residual;
     }
     return error;

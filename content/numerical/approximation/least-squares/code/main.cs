@@ -7,7 +7,7 @@ using System.Linq;
 
 readonly record struct Point(double X, double Y);
 
-readonly record struct Line(double Slope, double Intercept);
+readonly record struct Line(double Slope, double Intercept, Point Mean);
 
 static class Program
 {
@@ -29,15 +29,17 @@ static class Program
         }
         double slope = sumXy / sumXx;
         // Najlepsza prosta przechodzi przez środek ciężkości.
-        return new Line(slope, meanY - slope * meanX);
+        return new Line(slope, meanY - slope * meanX, new Point(meanX, meanY));
     }
 
+    // Odchylenia od średnich, bo przy dużych x wyrazy ax i b prawie się znoszą.
     static double ComputeSquaredError(Point[] points, Line line)
     {
         double error = 0.0;
         foreach (var (x, y) in points)
         {
-            double residual = y - (line.Slope * x + line.Intercept);
+            double residual =
+                (y - line.Mean.Y) - line.Slope * (x - line.Mean.X);
             error += residual * residual;
         }
         return error;

@@ -16,11 +16,12 @@ function fitLeastSquares(points) {
   const sumXy = sumTerms(points, ({x, y}) => (x - meanX) * (y - meanY));
   const slope = sumXy / sumXx;
   // Najlepsza prosta przechodzi przez środek ciężkości.
-  return {slope, intercept: meanY - slope * meanX};
+  return {slope, intercept: meanY - slope * meanX, meanX, meanY};
 }
 
-function computeSquaredError(points, {slope, intercept}) {
-  return sumTerms(points, ({x, y}) => (y - (slope * x + intercept)) ** 2);
+// Odchylenia od średnich, bo przy dużych x wyrazy ax i b prawie się znoszą.
+function computeSquaredError(points, {slope, meanX, meanY}) {
+  return sumTerms(points, ({x, y}) => (y - meanY - slope * (x - meanX)) ** 2);
 }
 
 function sumTerms(points, getTerm) {

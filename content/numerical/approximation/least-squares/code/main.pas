@@ -10,7 +10,7 @@ uses
 
 type
   TLine = record
-    Slope, Intercept: Double;
+    Slope, Intercept, MeanX, MeanY: Double;
   end;
 
 // Zwraca `False`, gdy punkty nie wyznaczają nachylenia.
@@ -34,16 +34,20 @@ begin
   Line.Slope := SumXy / SumXx;
   // Najlepsza prosta przechodzi przez środek ciężkości.
   Line.Intercept := MeanY - Line.Slope * MeanX;
+  Line.MeanX := MeanX;
+  Line.MeanY := MeanY;
   Result := True;
 end;
 
+// Odchylenia od średnich, bo przy dużych x wyrazy ax i b prawie się znoszą.
 function ComputeSquaredError(const X, Y: array of Double; Line: TLine): Double;
 var
   I: Integer;
 begin
   Result := 0;
   for I := 0 to High(X) do
-    Result := Result + Sqr(Y[I] - (Line.Slope * X[I] + Line.Intercept));
+    Result := Result +
+      Sqr((Y[I] - Line.MeanY) - Line.Slope * (X[I] - Line.MeanX));
 end;
 
 var

@@ -9,6 +9,8 @@ final class Line
     public function __construct(
         public readonly float $slope,
         public readonly float $intercept,
+        public readonly float $meanX,
+        public readonly float $meanY,
     ) {}
 }
 
@@ -30,14 +32,15 @@ function fitLeastSquares(array $points): ?Line
     }
     $slope = $sumXy / $sumXx;
     // Najlepsza prosta przechodzi przez środek ciężkości.
-    return new Line($slope, $meanY - $slope * $meanX);
+    return new Line($slope, $meanY - $slope * $meanX, $meanX, $meanY);
 }
 
+// Odchylenia od średnich, bo przy dużych x wyrazy ax i b prawie się znoszą.
 function computeSquaredError(array $points, Line $line): float
 {
     $error = 0.0;
     foreach ($points as [$x, $y]) {
-        $error += ($y - ($line->slope * $x + $line->intercept)) ** 2;
+        $error += ($y - $line->meanY - $line->slope * ($x - $line->meanX)) ** 2;
     }
     return $error;
 }

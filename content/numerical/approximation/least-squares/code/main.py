@@ -11,6 +11,7 @@ Point = tuple[float, float]
 class Line(NamedTuple):
     slope: float
     intercept: float
+    mean: Point
 
 
 def fit_least_squares(points: list[Point]) -> Line | None:
@@ -23,11 +24,14 @@ def fit_least_squares(points: list[Point]) -> Line | None:
     sum_xy = sum((x - mean_x) * (y - mean_y) for x, y in points)
     slope = sum_xy / sum_xx
     # Najlepsza prosta przechodzi przez środek ciężkości.
-    return Line(slope, mean_y - slope * mean_x)
+    return Line(slope, mean_y - slope * mean_x, (mean_x, mean_y))
 
 
 def compute_squared_error(points: list[Point], line: Line) -> float:
-    return sum((y - (line.slope * x + line.intercept)) ** 2 for x, y in points)
+    # Odchylenia od średnich, bo przy dużych x wyrazy ax i b prawie się znoszą.
+    mean_x, mean_y = line.mean
+    residuals = ((y - mean_y) - line.slope * (x - mean_x) for x, y in points)
+    return sum(residual**2 for residual in residuals)
 
 
 def main() -> None:

@@ -2,7 +2,7 @@
 # Wejście: n, a potem n par x y.
 # Wyjście: a i b, niżej suma kwadratów reszt; BRAK, gdy x się nie zmienia.
 
-Line = Struct.new(:slope, :intercept)
+Line = Struct.new(:slope, :intercept, :mean_x, :mean_y)
 
 # Każdy punkt jest parą [x, y].
 def fit_least_squares(points)
@@ -15,11 +15,12 @@ def fit_least_squares(points)
   sum_xy = points.sum { |x, y| (x - mean_x) * (y - mean_y) }
   slope = sum_xy / sum_xx
   # Najlepsza prosta przechodzi przez środek ciężkości.
-  Line.new(slope, mean_y - (slope * mean_x))
+  Line.new(slope, mean_y - (slope * mean_x), mean_x, mean_y)
 end
 
+# Odchylenia od średnich, bo przy dużych x wyrazy ax i b prawie się znoszą.
 def compute_squared_error(points, line)
-  points.sum { |x, y| (y - ((line.slope * x) + line.intercept))**2 }
+  points.sum { |x, y| (y - line.mean_y - (line.slope * (x - line.mean_x)))**2 }
 end
 
 def main

@@ -15,6 +15,8 @@ End Structure
 Structure Line
     Public Slope As Double
     Public Intercept As Double
+    Public MeanX As Double
+    Public MeanY As Double
 End Structure
 
 Module Program
@@ -34,13 +36,17 @@ Module Program
         Dim slope As Double = sumXy / sumXx
         ' Najlepsza prosta przechodzi przez środek ciężkości.
         Dim intercept As Double = meanY - slope * meanX
-        Return New Line With {.Slope = slope, .Intercept = intercept}
+        Return New Line With {
+            .Slope = slope, .Intercept = intercept,
+            .MeanX = meanX, .MeanY = meanY
+        }
     End Function
 
+    ' Odchylenia od średnich, bo przy dużych x wyrazy ax i b prawie się znoszą.
     Function ComputeSquaredError(points As Point(), line As Line) As Double
         Return Aggregate point In points
-               Let prediction = line.Slope * point.X + line.Intercept
-               Into Sum((point.Y - prediction) ^ 2)
+               Let u = point.X - line.MeanX, v = point.Y - line.MeanY
+               Into Sum((v - line.Slope * u) ^ 2)
     End Function
 
     Sub Main()
