@@ -164,6 +164,8 @@ test.describe('playback', () => {
     }) => {
       await page.emulateMedia({reducedMotion});
       await openFixture(page, 'maximum');
+      // Steps less than 200 ms apart, the first included, are never animated.
+      await page.waitForTimeout(250);
       const animationCount = await getButton(page, 'Dalej').evaluate(
         async (button: HTMLElement) => {
           button.click();
