@@ -50,7 +50,7 @@ const turns = random.string(1999, 'ac');
 
 export default defineCases({
   input:
-    'Liczba węzłów $n$, a potem po jednym wierszu dla węzłów o numerach od 0 do $n - 1$: etykieta (do 20 znaków, bez spacji), numer lewego i numer prawego dziecka. Brak dziecka zapisujemy jako `-1`. Korzeniem jest węzeł 0.',
+    'Liczba węzłów $n$, a potem po jednym wierszu dla węzłów o numerach od 0 do $n - 1$: etykieta (do 20 znaków, bez spacji), numer lewego i numer prawego dziecka. Brak dziecka zapisujemy jako `-1`. Korzeniem jest węzeł 0. Ze względu na rekurencję drzewo może mieć najwyżej 2000 poziomów.',
   output:
     'Cztery wiersze z etykietami: w kolejności preorder, inorder, postorder i poziomami. W piątym wierszu wysokość drzewa liczona w krawędziach.',
   cases: [

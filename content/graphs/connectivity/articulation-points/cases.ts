@@ -40,7 +40,7 @@ const longPath = random.array<Edge>(1999, v => [v, v + 1]);
 
 export default defineCases({
   input:
-    'Liczba wierzchołków $n \\ge 1$ i krawędzi $m$, a następnie końce każdej krawędzi nieskierowanej, od $0$ do $n - 1$. Salom A–G odpowiadają liczby 0–6.',
+    'Liczba wierzchołków $n \\ge 1$ i krawędzi $m$, a następnie końce każdej krawędzi nieskierowanej, od $0$ do $n - 1$. Salom A–G odpowiadają liczby 0–6. Przeszukiwanie jest rekurencyjne, dlatego $n$ nie przekracza 2000.',
   output:
     'Liczba punktów artykulacji, a w drugim wierszu ich numery w kolejności rosnącej. Gdy nie ma żadnego, drugi wiersz jest pusty.',
   cases: [

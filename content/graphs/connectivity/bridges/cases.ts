@@ -43,7 +43,7 @@ const longPath = random.array<Edge>(1999, v => [v, v + 1]);
 
 export default defineCases({
   input:
-    'Liczby $n \\ge 1$ i $m$ oraz $m$ krawędzi nieskierowanych $u$, $v$ o końcach od $0$ do $n - 1$, wśród których mogą być pętle i powtórzenia. Miejscowości A–H z przykładu to liczby 0–7.',
+    'Liczby $n \\ge 1$ i $m$ oraz $m$ krawędzi nieskierowanych $u$, $v$ o końcach od $0$ do $n - 1$, wśród których mogą być pętle i powtórzenia. Miejscowości A–H z przykładu to liczby 0–7. Głębokość rekurencji ogranicza graf do 2000 wierzchołków.',
   output:
     'Liczba mostów, a potem każdy most w osobnym wierszu, w takiej kolejności i postaci jak na wejściu.',
   cases: [

@@ -73,7 +73,7 @@ const longPath = random.array<Edge>(1999, v => [v, v + 1]);
 
 export default defineCases({
   input:
-    'Najpierw $n \\ge 1$ i $m$, potem $m$ par $u$, $v$ oznaczających krawędź z $u$ do $v$. Wierzchołki mają numery od $0$ do $n - 1$.',
+    'Najpierw $n \\ge 1$ i $m$, potem $m$ par $u$, $v$ oznaczających krawędź z $u$ do $v$. Wierzchołki mają numery od $0$ do $n - 1$. Oba przeszukiwania są rekurencyjne, więc $n$ nie przekracza 2000.',
   output:
     'Liczba silnie spójnych składowych, a w drugim wierszu numer składowej każdego wierzchołka. Krawędzie między składowymi prowadzą od mniejszych numerów do większych.',
   cases: [

@@ -74,7 +74,7 @@ const longPath = random.array<Edge>(1999, v => [v, v + 1]);
 
 export default defineCases({
   input:
-    'Liczby $n \\ge 1$ i $m$, a dalej $m$ krawędzi skierowanych, każda jako początek i koniec z zakresu od $0$ do $n - 1$. W przykładzie funkcje A–G mają numery 0–6.',
+    'Liczby $n \\ge 1$ i $m$, a dalej $m$ krawędzi skierowanych, każda jako początek i koniec z zakresu od $0$ do $n - 1$. W przykładzie funkcje A–G mają numery 0–6. Ze względu na głębokość rekurencji graf ma najwyżej 2000 wierzchołków.',
   output:
     'W pierwszym wierszu liczba silnie spójnych składowych. W drugim numery składowych kolejnych wierzchołków, nadane od 0 w kolejności zamykania.',
   cases: [

@@ -74,7 +74,7 @@ const chain = random.array<Clause>(1999, index => [-(index + 1), index + 2]);
 
 export default defineCases({
   input:
-    'Liczba zmiennych $n \\ge 1$ i liczba klauzul $m$, a potem $m$ par literałów. Liczba $i$ od $1$ do $n$ oznacza $x_i$, a liczba $-i$ oznacza $\\lnot x_i$.',
+    'Liczba zmiennych $n \\ge 1$ i liczba klauzul $m$, a potem $m$ par literałów. Liczba $i$ od $1$ do $n$ oznacza $x_i$, a liczba $-i$ oznacza $\\lnot x_i$. Programy są rekurencyjne: łańcuch implikacji dłuższy niż 2000 literałów może przepełnić stos.',
   output:
     '`NIE`, gdy formuła jest niespełnialna. W przeciwnym razie `TAK`, a w drugim wierszu wartości kolejnych zmiennych w jednym z rozwiązań: `1` to prawda, `0` to fałsz.',
   cases: [

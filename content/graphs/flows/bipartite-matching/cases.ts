@@ -78,7 +78,7 @@ const knownCoverEdges = random.shuffle([
 
 export default defineCases({
   input:
-    'Liczby wierzchołków po lewej i po prawej stronie, $a$ i $b$, oraz liczba krawędzi $m$. Potem $m$ par: koniec lewy i koniec prawy. Każda strona ma własną numerację od zera, więc stoiska A–E to liczby 0–4.',
+    'Liczby wierzchołków po lewej i po prawej stronie, $a$ i $b$, oraz liczba krawędzi $m$. Potem $m$ par: koniec lewy i koniec prawy. Każda strona ma własną numerację od zera, więc stoiska A–E to liczby 0–4. Z powodu rekurencji ścieżka naprzemienna może mieć najwyżej 2000 lewych wierzchołków.',
   output:
     'Liczba par w najliczniejszym skojarzeniu. W drugim wierszu tablica $p$: dla każdego prawego wierzchołka numer jego pary albo `-1`.',
   cases: [

@@ -88,7 +88,7 @@ const pathToSink = random.array<Edge>(60, i => [
 
 export default defineCases({
   input:
-    'Najpierw cztery liczby: $n$, $m$, $s$ i $t$, przy czym $s \\ne t$. Każda z kolejnych $m$ trójek $u$, $v$, $c$ opisuje łącze z $u$ do $v$ o całkowitej przepustowości $0 \\le c \\le 10^9$. Wierzchołki liczymy od zera.',
+    'Najpierw cztery liczby: $n$, $m$, $s$ i $t$, przy czym $s \\ne t$. Każda z kolejnych $m$ trójek $u$, $v$, $c$ opisuje łącze z $u$ do $v$ o całkowitej przepustowości $0 \\le c \\le 10^9$. Wierzchołki liczymy od zera. Rekurencja schodzi od źródła aż do ujścia, dlatego $n$ nie przekracza 2000.',
   output:
     'Wartość maksymalnego przepływu, a pod nią $m$ liczb: ile płynie każdą krawędzią, w kolejności z wejścia. Gdy maksymalnych przepływów jest kilka, program podaje jeden z nich.',
   cases: [

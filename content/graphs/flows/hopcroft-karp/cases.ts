@@ -70,7 +70,7 @@ const largeGraph = random
 
 export default defineCases({
   input:
-    'Trzy liczby: $a$ kierowców, $b$ pasażerów i $m$ możliwych kursów, a po nich $m$ par $u$, $v$, gdzie $0 \\le u < a$ i $0 \\le v < b$. Pasażerom A–F odpowiadają numery 0–5.',
+    'Trzy liczby: $a$ kierowców, $b$ pasażerów i $m$ możliwych kursów, a po nich $m$ par $u$, $v$, gdzie $0 \\le u < a$ i $0 \\le v < b$. Pasażerom A–F odpowiadają numery 0–5. Z powodu rekurencji ścieżka powiększająca może obejmować najwyżej 2000 kierowców.',
   output:
     'Rozmiar najliczniejszego skojarzenia, a następnie jego krawędzie $u$, $v$, po jednej w wierszu.',
   cases: [

@@ -61,7 +61,7 @@ const plantedCycleEdges = random.shuffle([
 
 export default defineCases({
   input:
-    'Liczby $n \\ge 1$ i $m$, a dalej $m$ par wierzchołków (od $0$ do $n - 1$) połączonych krawędzią nieskierowaną. Pętle i powtórzone krawędzie nie wpływają na wynik.',
+    'Liczby $n \\ge 1$ i $m$, a dalej $m$ par wierzchołków (od $0$ do $n - 1$) połączonych krawędzią nieskierowaną. Pętle i powtórzone krawędzie nie wpływają na wynik. Każdy wierzchołek ścieżki to poziom rekurencji, więc $n$ nie przekracza 2000.',
   output:
     'Cykl Hamiltona jako $n + 1$ wierzchołków, z zerem na początku i na końcu, albo słowo `BRAK`.',
   cases: [

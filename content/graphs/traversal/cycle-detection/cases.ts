@@ -55,7 +55,7 @@ const forest = random
 
 export default defineCases({
   input:
-    'Liczba wierzchołków $n \\ge 1$, liczba krawędzi $m$ i rodzaj grafu: `0` to nieskierowany, `1` to skierowany. Potem $m$ par $u$, $v$ o wartościach od $0$ do $n - 1$. Pętle i krawędzie wielokrotne są dozwolone.',
+    'Liczba wierzchołków $n \\ge 1$, liczba krawędzi $m$ i rodzaj grafu: `0` to nieskierowany, `1` to skierowany. Potem $m$ par $u$, $v$ o wartościach od $0$ do $n - 1$. Pętle i krawędzie wielokrotne są dozwolone. Z powodu rekurencji wierzchołków może być najwyżej 2000.',
   output:
     '`NIE`, gdy graf nie ma cyklu. W przeciwnym razie `TAK`, a w drugim wierszu kolejne wierzchołki jednego z cykli, bez powtarzania pierwszego na końcu.',
   cases: [

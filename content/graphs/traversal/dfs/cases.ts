@@ -46,7 +46,7 @@ const longPath = random.array<Edge>(1999, v => [v, v + 1]);
 
 export default defineCases({
   input:
-    'Liczba wierzchołków $n \\ge 1$ i liczba krawędzi $m$. Potem $m$ par $u$, $v$: krawędź skierowana z $u$ do $v$, o końcach od $0$ do $n - 1$. Sąsiadów przeglądamy w kolejności wczytania.',
+    'Liczba wierzchołków $n \\ge 1$ i liczba krawędzi $m$. Potem $m$ par $u$, $v$: krawędź skierowana z $u$ do $v$, o końcach od $0$ do $n - 1$. Sąsiadów przeglądamy w kolejności wczytania. Rekurencja może mieć $n$ poziomów, dlatego $n$ nie przekracza 2000.',
   output:
     'W pierwszym wierszu wierzchołki w kolejności wejść. W drugim czasy wejścia, a w trzecim czasy wyjścia wierzchołków od $0$ do $n - 1$.',
   cases: [

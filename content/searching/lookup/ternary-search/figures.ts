@@ -1,10 +1,13 @@
 import {
   addLegend,
   drawFlowchart,
+  drawLine,
   drawPlane,
   drawPlot,
+  drawText,
   drawTimeline,
   formatCellValue,
+  overlay,
 } from '@kit';
 import {traceTernarySearch} from './algorithm';
 
@@ -137,28 +140,44 @@ export const firstIteration = drawPlot(
   ],
 );
 
+const timeline = drawTimeline(
+  iterations
+    .slice(0, SHOWN_ITERATION_COUNT)
+    .flatMap(({kept, discarded}, index) => {
+      const row = `${index + 1}.`;
+      return [
+        {row, start: kept[0], end: kept[1], tone: 'primary' as const},
+        {
+          row,
+          start: discarded[0],
+          end: discarded[1],
+          tone: 'danger' as const,
+          dashed: true,
+        },
+      ];
+    }),
+  {
+    axisLabel: 'x [m]',
+    ticks: [0, 15, 30, 45, 60, 75, 90],
+  },
+);
+const lastBar = timeline.getCellBox(2 * SHOWN_ITERATION_COUNT - 1);
+const minimizerX = timeline.getX(minimizer);
+
+// The `markers` option of drawTimeline would draw the line behind the bars.
 export const intervals = addLegend(
-  drawTimeline(
-    iterations
-      .slice(0, SHOWN_ITERATION_COUNT)
-      .flatMap(({kept, discarded}, index) => {
-        const row = `${index + 1}.`;
-        return [
-          {row, start: kept[0], end: kept[1], tone: 'primary' as const},
-          {
-            row,
-            start: discarded[0],
-            end: discarded[1],
-            tone: 'danger' as const,
-            dashed: true,
-          },
-        ];
-      }),
-    {
-      axisLabel: 'x [m]',
-      ticks: [0, 15, 30, 45, 60, 75, 90],
-      markers: [{time: minimizer, label: 'minimum', tone: 'success'}],
-    },
+  overlay(
+    timeline,
+    drawLine(
+      {x: minimizerX, y: 0},
+      {x: minimizerX, y: lastBar.y + lastBar.height + 6},
+      {tone: 'success', dashed: true},
+    ),
+    drawText(
+      'minimum',
+      {x: minimizerX, y: -2},
+      {size: 12, font: 'semibold', tone: 'success', anchor: 'bottom'},
+    ),
   ),
   [
     {tone: 'primary', label: 'zostaje'},

@@ -42,7 +42,7 @@ export const choices = addLegend(
     states
       .filter(state => [1, 2, 4, 6].includes(state.path.length))
       .map(state => ({
-        label: `Numer ${state.path.length + 1}: pole (${state.moves[0].cell.join(', ')})`,
+        label: `numer ${state.path.length + 1}: pole (${state.moves[0].cell.join(', ')})`,
         drawing: drawSearchState(state, SIZE, 26),
       })),
     {columns: 2, numbered: false},
