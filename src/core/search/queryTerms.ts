@@ -69,7 +69,7 @@ export async function parseQuery(
   };
 }
 
-export function listTermStems(term: QueryTerm): string[] {
+function listTermStems(term: QueryTerm): string[] {
   return [term.stem, ...term.completions];
 }
 

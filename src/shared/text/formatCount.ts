@@ -6,7 +6,7 @@ export function formatNumber(value: number): string {
 }
 
 // Hermes has no Intl.PluralRules.
-export function selectPluralForm(
+function selectPluralForm(
   count: number,
   [one, few, many]: PluralForms,
 ): string {
