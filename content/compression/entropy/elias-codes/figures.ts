@@ -105,7 +105,7 @@ export const lengths = drawPlot(
       range: [1, 2 ** MAX_EXPONENT],
       log: true,
       ticks: [1, 4, 32, 256, 2048, 16384],
-      title: 'kodowana liczba',
+      title: 'kodowana liczba (skala logarytmiczna)',
     },
     y: {range: [0, 35], title: 'długość słowa w bitach'},
     height: 220,
