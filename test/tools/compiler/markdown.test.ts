@@ -76,7 +76,7 @@ describe('the HTML of', () => {
     [
       'a question',
       '::: question Ile to $n$?\nDwa.\n:::',
-      '<details><summary>Ile to <span data-formula="n"></span>?</summary><p>Dwa.</p></details>',
+      '<details><summary>Ile to <span data-formula="n?"></span></summary><p>Dwa.</p></details>',
     ],
   ])('%s', (_name, markdown, html) => {
     expect(renderSource(markdown)).toMatchObject({html, faults: []});
