@@ -1,6 +1,8 @@
 import {getDistance, type Mark, type Tone} from '@kit';
 import {getPointName, type State} from './algorithm';
 
+/** The points that change cluster in the worked example. */
+const MOVING_POINTS = ['D', 'F'];
 export const CLUSTER_TONES: Tone[] = [
   'primary',
   'warning',
@@ -29,7 +31,7 @@ export function createClusterMarks(
   }));
   const pointMarks = points.map((point, index): Mark => ({
     point,
-    label: isCompact ? undefined : getPointName(index),
+    label: !isCompact || MOVING_POINTS.includes(getPointName(index)) ? getPointName(index) : undefined,
     tone: assignment.length > 0 ? CLUSTER_TONES[assignment[index]] : 'neutral',
     radius: isCompact ? 3 : 4,
   }));
