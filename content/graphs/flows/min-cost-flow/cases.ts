@@ -105,7 +105,12 @@ export default defineCases({
       input: '3 3 2 0 9\n2 0 2 5\n0 2 4 4\n2 0 3 -4\n',
       expected: '5 -2\n2 0 3\n',
     },
-    createCase('2,000-vertex path, cost past 2^50', 2000, 1e9, longPath),
+    // The cubic checker is too slow for this size, and a path has only one maximum flow.
+    {
+      name: '2,000-vertex path, cost past 2^50',
+      input: formatLines([[2000, longPath.length, 0, 1999, 1e9], ...longPath]),
+      expected: formatLines([[1e6, 1999e12], longPath.map(() => 1e6)]),
+    },
     createCase('ties and loops', 8, 1e9, createRandomEdges(8, 90, 4, 2)),
     createCase('large numbers', 10, 1e9, createRandomEdges(10, 150, 2e8, 1e5)),
     createCase('large', 100, 1e9, createRandomEdges(100, 1500, 30, 100)),
