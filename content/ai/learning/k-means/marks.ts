@@ -31,7 +31,10 @@ export function createClusterMarks(
   }));
   const pointMarks = points.map((point, index): Mark => ({
     point,
-    label: !isCompact || MOVING_POINTS.includes(getPointName(index)) ? getPointName(index) : undefined,
+    label:
+      !isCompact || MOVING_POINTS.includes(getPointName(index))
+        ? getPointName(index)
+        : undefined,
     tone: assignment.length > 0 ? CLUSTER_TONES[assignment[index]] : 'neutral',
     radius: isCompact ? 3 : 4,
   }));

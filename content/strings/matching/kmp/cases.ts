@@ -40,10 +40,11 @@ export default defineCases({
       createFibonacciWord(3000),
       createFibonacciWord(53),
     ),
-    createCase(
-      'worst case of the naive search',
-      `${'a'.repeat(100000)}b`,
-      `${'a'.repeat(30000)}b`,
-    ),
+    // The naive oracle is too slow here, and the only "b" fixes the match.
+    {
+      name: 'worst case of the naive search',
+      input: formatLines([`${'a'.repeat(100000)}b`, `${'a'.repeat(30000)}b`]),
+      expected: '1\n70000\n',
+    },
   ],
 });
